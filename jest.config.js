@@ -1,0 +1,39 @@
+const transformedPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@shopify/flash-list',
+];
+
+/** Tests that render components (`.test.tsx`) or call Expo modules run once per platform. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatform.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')}))`],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,test,scripts,dev}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/device/'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpProperties.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

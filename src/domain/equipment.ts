@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import {
+  calendarDateSchema,
+  idSchema,
+  longTextSchema,
+  shortTextSchema,
+  storedFileNameSchema,
+  timestampSchema,
+} from './commonSchemas';
+
+export const equipmentTypes = [
+  'furnace',
+  'heatPump',
+  'acCondenser',
+  'airHandler',
+  'boiler',
+  'waterHeater',
+  'other',
+] as const;
+export type EquipmentType = (typeof equipmentTypes)[number];
+
+export const maintenanceEntrySchema = z.object({
+  id: idSchema,
+  date: calendarDateSchema,
+  technician: shortTextSchema,
+  work: longTextSchema.regex(/\S/, 'Describe the work done'),
+  parts: longTextSchema.optional(),
+  nextDue: calendarDateSchema.optional(),
+});
+export type MaintenanceEntry = z.infer<typeof maintenanceEntrySchema>;
+
+/** An installed unit with its maintenance log, stored and shared as one aggregate. */
+export const equipmentSchema = z.object({
+  id: idSchema,
+  projectId: idSchema.optional(),
+  type: z.enum(equipmentTypes),
+  make: shortTextSchema,
+  model: shortTextSchema,
+  serial: shortTextSchema,
+  /** As printed on the nameplate, such as "3 tons" or "40 gal". */
+  capacity: shortTextSchema,
+  refrigerant: shortTextSchema.optional(),
+  /** `YYYY-MM-DD`, or `YYYY` when only the year is known. */
+  installDate: z.union([calendarDateSchema, z.string().regex(/^\d{4}$/)]).optional(),
+  /** The address or building. */
+  site: longTextSchema.optional(),
+  /** Where the unit stands at its site. */
+  location: shortTextSchema,
+  photoFileNames: z.array(storedFileNameSchema),
+  maintenanceEntries: z.array(maintenanceEntrySchema),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+export type Equipment = z.infer<typeof equipmentSchema>;

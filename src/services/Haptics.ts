@@ -1,0 +1,4 @@
+export interface Haptics {
+  /** A light tap. Never blocks or throws. */
+  playImpact(): void;
+}
