@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+
+import type { PermissionStatus } from './PermissionStatus';
+
+export interface ScannerViewProps {
+  isTorchOn: boolean;
+  /** Receives the decoded text once per frame that holds a code. */
+  onScan: (data: string) => void;
+  /** The camera is absent or cannot start. */
+  onMountError: () => void;
+}
+
+export interface BarcodeScanner {
+  /** Never prompts. */
+  getPermission(): Promise<PermissionStatus>;
+  /** Prompts if the system still allows it. */
+  requestPermission(): Promise<PermissionStatus>;
+  /** The camera preview, which fills its parent. Mount it only while permission is granted. */
+  ScannerView: ComponentType<ScannerViewProps>;
+}
