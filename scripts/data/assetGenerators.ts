@@ -1,0 +1,22 @@
+import path from 'node:path';
+
+import { generateCities } from './generateCities';
+import { generateCitySearch } from './generateCitySearch';
+
+export const ASSET_DIRECTORY = path.join(__dirname, '../../assets/data');
+
+export const generatorsByFileName: Record<string, () => object> = {
+  'cities.json': generateCities,
+  'city-search.json': generateCitySearch,
+};
+
+function serializeValue(value: unknown): string {
+  if (!Array.isArray(value)) return JSON.stringify(value);
+  return `[\n${value.map((row) => JSON.stringify(row)).join(',\n')}\n]`;
+}
+
+/** Returns JSON with one table row a line: compact, yet a changed figure gives a short diff. */
+export function serializeAsset(asset: object): string {
+  const members = Object.entries(asset).map(([key, value]) => `"${key}":${serializeValue(value)}`);
+  return `{\n${members.join(',\n')}\n}\n`;
+}

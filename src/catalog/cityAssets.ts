@@ -1,0 +1,45 @@
+/** The formats of the two city assets, shared by their generator and their readers. */
+
+export type RegionRow = [region: string, country: string, countryCode: string];
+
+export type CityRow = [
+  id: string,
+  name: string,
+  stationName: string,
+  regionIndex: number,
+  lat: number,
+  lon: number,
+  elevationFt: number,
+  heatDesignF: number,
+  coolDesignF: number,
+  dailyRangeF: number,
+  grainsDiff: number,
+  nearestClimateZone: string,
+  hasOwnClimateZone: 0 | 1,
+];
+
+export interface CitiesAsset {
+  regions: RegionRow[];
+  /** Largest city first, and a city's primary station before its others. */
+  cities: CityRow[];
+}
+
+/** One name under which a station is found. */
+export type CityNameRow = [
+  nameKey: string,
+  cityIndex: number,
+  regionKeyIndex: number,
+  nearbyCityName?: string,
+];
+
+/** A key is normalized text with a space before each word, so `includes` finds word prefixes. */
+export interface CitySearchAsset {
+  /** In the order of `CitiesAsset.cities`. */
+  names: CityNameRow[];
+  /** Region and country names and codes. These keys also end with a space. */
+  regionKeys: string[];
+  /** Indexed by `cityIndex`. */
+  stationKeys: string[];
+  /** The primary stations of the largest cities. */
+  suggestedCityIndexes: number[];
+}
