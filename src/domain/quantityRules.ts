@@ -10,6 +10,12 @@ export interface QuantityRule {
   min: number;
   max: number;
   isMinExclusive?: boolean;
+  /** A bare number above this is also offered in another unit: `96` as `96″`. Defaults to `max`. */
+  typicalMax?: number;
+  /** A bare heat flow below this is also offered in larger units: `3` as `3 tons`. */
+  typicalMin?: number;
+  /** Appended to the message for a value above `max`. */
+  aboveMaxAdvice?: string;
 }
 
 function definePositive(kind: QuantityKind, noun: string, max: number): QuantityRule {
@@ -22,8 +28,8 @@ function defineRange(kind: QuantityKind, noun: string, min: number, max: number)
 
 export const quantityRules = {
   length: definePositive('length', 'a length', 1000),
-  height: definePositive('length', 'a height', 200),
-  distance: defineRange('length', 'a distance', 0, 200),
+  height: { ...definePositive('length', 'a height', 200), typicalMax: 30 },
+  distance: { ...defineRange('length', 'a distance', 0, 200), typicalMax: 16 },
   perimeter: defineRange('length', 'a length', 0, 4000),
   area: definePositive('area', 'an area', 1_000_000),
   areaOrZero: defineRange('area', 'an area', 0, 1_000_000),
@@ -34,17 +40,20 @@ export const quantityRules = {
   grains: defineRange('humidityDifference', 'a moisture difference', -150, 150),
   latitude: defineRange('latitude', 'a latitude', -90, 90),
   elevation: defineRange('elevation', 'an elevation', -1500, 16_000),
-  uFactor: definePositive('uFactor', 'a U-factor', 2.5),
-  uFactorOrZero: defineRange('uFactor', 'a U-factor', 0, 2.5),
+  uFactor: { ...definePositive('uFactor', 'a U-factor', 2.5), typicalMax: 1.3 },
+  uFactorOrZero: { ...defineRange('uFactor', 'a U-factor', 0, 2.5), typicalMax: 1.3 },
   fFactor: definePositive('fFactor', 'an F-factor', 3),
   shgc: defineRange('ratio', 'an SHGC', 0, 1),
   fraction: defineRange('ratio', 'a fraction', 0, 1),
-  airChanges: defineRange('airChanges', 'air changes', 0, 5),
+  airChanges: {
+    ...defineRange('airChanges', 'air changes', 0, 5),
+    aboveMaxAdvice: 'A blower-door reading (ACH50) goes in the blower-door field',
+  },
   blowerDoorAch50: definePositive('airChanges', 'a reading', 100),
   blowerDoorCfm50: definePositive('airflow', 'a reading', 100_000),
   airflow: defineRange('airflow', 'an airflow', 0, 20_000),
   heatGain: defineRange('heatFlow', 'a heat gain', 0, 1_000_000),
-  capacity: definePositive('heatFlow', 'a capacity', 5_000_000),
+  capacity: { ...definePositive('heatFlow', 'a capacity', 5_000_000), typicalMin: 1000 },
   ductLoss: defineRange('percent', 'a percentage', 0, 300),
   ductRValue: defineRange('rValue', 'an R-value', 0, 12),
   recovery: defineRange('percent', 'a percentage', 0, 100),
