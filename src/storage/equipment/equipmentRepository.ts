@@ -1,0 +1,101 @@
+import type { Equipment } from '../../domain/equipment';
+import { queryTexts, type Page } from '../database/queries';
+import { deleteUnreferencedImages } from '../imageCleanup';
+import { parseEquipment } from '../recordParsers';
+import type { StorageContext } from '../storageContext';
+import {
+  createSerialKey,
+  deleteEquipmentRows,
+  readEquipment,
+  readPhotoFileNames,
+  writeEquipment,
+} from './equipmentRows';
+import {
+  countEquipment,
+  listEquipmentSummaries,
+  type EquipmentFilter,
+  type EquipmentSummary,
+} from './equipmentSummaries';
+
+export interface LinkedProject {
+  id: string;
+  name: string;
+}
+
+export interface EquipmentRepository {
+  /** Rejects with `UnreadableRecordError` when the stored unit is not valid. */
+  load(id: string): Promise<Equipment | undefined>;
+  /** Saves in one transaction, then deletes the files of the photos that the unit has lost. */
+  save(unit: Equipment): Promise<void>;
+  delete(id: string): Promise<void>;
+  listSummaries(query: EquipmentFilter & Page): Promise<EquipmentSummary[]>;
+  listByProject(projectId: string): Promise<EquipmentSummary[]>;
+  count(filter?: EquipmentFilter): Promise<number>;
+  /** Ignores letter case, spaces and hyphens. A blank serial number matches nothing. */
+  findBySerial(serial: string, excludedId?: string): Promise<EquipmentSummary | undefined>;
+  /** Each recorded site once, in alphabetical order. */
+  listSites(): Promise<string[]>;
+  /** The projects that have equipment, by name. */
+  listLinkedProjects(): Promise<LinkedProject[]>;
+  /** The technician of the most recent maintenance entry that names one. */
+  getLastTechnician(): Promise<string | undefined>;
+}
+
+const SITES_SQL = `SELECT DISTINCT site FROM equipment WHERE trim(site) <> ''
+  ORDER BY site COLLATE NOCASE`;
+
+const LINKED_PROJECTS_SQL = `SELECT id, name FROM projects
+  WHERE id IN (SELECT projectId FROM equipment) ORDER BY sortName, id`;
+
+const LAST_TECHNICIAN_SQL = `SELECT technician
+  FROM maintenanceEntries JOIN equipment ON equipment.id = equipmentId
+  WHERE trim(technician) <> '' ORDER BY date DESC, updatedAt DESC, sortOrder DESC LIMIT 1`;
+
+export function createEquipmentRepository(context: StorageContext): EquipmentRepository {
+  const { connection, notifier } = context;
+
+  const listMatches = (filter: EquipmentFilter, page?: Page): Promise<EquipmentSummary[]> =>
+    connection.read((database) => listEquipmentSummaries(database, filter, page));
+
+  return {
+    load: (id) => connection.read((database) => readEquipment(database, id)),
+    listSummaries: ({ limit, offset, ...filter }) => listMatches(filter, { limit, offset }),
+    listByProject: (projectId) => listMatches({ projectId }),
+    count: (filter = {}) => connection.read((database) => countEquipment(database, filter)),
+    listSites: () => connection.read((database) => queryTexts(database, SITES_SQL)),
+
+    async save(unit) {
+      const validUnit = parseEquipment(unit);
+      const previousFileNames = await connection.transact(async (database) => {
+        const fileNames = await readPhotoFileNames(database, unit.id);
+        await writeEquipment(database, validUnit);
+        return fileNames;
+      });
+      notifier.notify('equipment');
+      await deleteUnreferencedImages(context, previousFileNames);
+    },
+
+    async delete(id) {
+      const photoFileNames = await connection.transact((database) =>
+        deleteEquipmentRows(database, 'id', id),
+      );
+      notifier.notify('equipment');
+      await deleteUnreferencedImages(context, photoFileNames);
+    },
+
+    async findBySerial(serial, excludedId) {
+      if (createSerialKey(serial) === '') return undefined;
+      return (await listMatches({ serial })).find(({ id }) => id !== excludedId);
+    },
+
+    async listLinkedProjects() {
+      const rows = await connection.read((database) => database.query(LINKED_PROJECTS_SQL));
+      return rows.map(({ id, name }) => ({ id: String(id), name: String(name) }));
+    },
+
+    async getLastTechnician() {
+      const [name] = await connection.read((database) => queryTexts(database, LAST_TECHNICIAN_SQL));
+      return name;
+    },
+  };
+}
