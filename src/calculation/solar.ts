@@ -1,0 +1,105 @@
+import { estimateGlassClass, getLoadTables } from '../catalog/loadTables';
+import type { GlazingType } from '../domain/glazingType';
+import type { Orientation } from '../domain/orientation';
+import { clamp, getElement, interpolate } from './numeric';
+
+/** The solar tables are for clear single glass, which has this SHGC. */
+const REFERENCE_SHGC = 0.87;
+/** Blinds with slats at 45° admit this multiple of the closed figure (Manual J Table 3D-4). */
+const OPEN_SLAT_FACTOR = 1.175;
+export const DEFAULT_WINDOW_HEIGHT_FT = 4;
+
+/** The tables are for the northern hemisphere. */
+const southernOrientations: Record<Orientation, Orientation> = {
+  N: 'S',
+  NE: 'SE',
+  E: 'E',
+  SE: 'NE',
+  S: 'N',
+  SW: 'NW',
+  W: 'W',
+  NW: 'SW',
+  horizontal: 'horizontal',
+};
+
+/** Heat gain in Btuh per ft² of glass. */
+export interface SolarMultipliers {
+  average: number;
+  /** One value for each of the table's `hours`. */
+  hourly: number[];
+}
+
+interface ShadeLines {
+  daily: number;
+  hourly: number[];
+}
+
+function getInternalShadeFactor(type: GlazingType): number {
+  if (type.intShade === 'none') return 1;
+  const glassClass = type.glassClass ?? estimateGlassClass(type.uFactor, type.shgc);
+  const factorsByColor = getLoadTables().closedShadeFactors[glassClass][type.intShade];
+  const closedFactor = factorsByColor[type.intShadeColor ?? 'medium'];
+  if (type.intShade === 'blinds') return Math.min(1, OPEN_SLAT_FACTOR * closedFactor);
+  // Drapes and roller shades are taken as half drawn.
+  return (1 + closedFactor) / 2;
+}
+
+/** Returns how far an overhang's shadow falls per foot of its depth; undefined without a shadow. */
+function getShadeLines(
+  type: GlazingType,
+  exposure: Orientation,
+  latitudeDeg: number,
+): ShadeLines | undefined {
+  if (exposure === 'horizontal' || !type.overhangDepthFt) return undefined;
+  const { dailyLatitudesDeg, hourlyLatitudesDeg, byOrientation } = getLoadTables().shadeLines;
+  const { daily, hourly } = byOrientation[exposure];
+  return {
+    daily: interpolate(dailyLatitudesDeg, daily, latitudeDeg),
+    hourly: hourly.map((values) => interpolate(hourlyLatitudesDeg, values, latitudeDeg)),
+  };
+}
+
+/**
+ * Returns the solar gain of glass of `type` that faces `orientation` at latitude `lat`.
+ * `openingHeightFt` replaces the height of the type when an overhang shades the glass.
+ */
+export function calculateSolarMultipliers(
+  type: GlazingType,
+  orientation: Orientation,
+  lat: number,
+  openingHeightFt?: number,
+): SolarMultipliers {
+  const { peakSolarFactors, coolingLoadFactors, externalShades } = getLoadTables();
+  const exposure = lat < 0 ? southernOrientations[orientation] : orientation;
+  const latitudeDeg = Math.abs(lat);
+
+  const { latitudesDeg, byExposure } = peakSolarFactors;
+  const sunlitPeak = interpolate(latitudesDeg, byExposure[exposure], latitudeDeg);
+  const shadedPeak = interpolate(latitudesDeg, byExposure.shade, latitudeDeg);
+  const interior = type.intShade === 'none' ? 'bare' : 'shaded';
+  const sunlitClfs = coolingLoadFactors[exposure][interior];
+  const shadedClfs = coolingLoadFactors.N[interior];
+
+  const externalShade =
+    type.extShade === 'screen' ? (type.screenType ?? 'insectOutdoor') : type.extShade;
+  const { solarFactor, sunlitFactor } = externalShades[externalShade];
+  const transmittance = (type.shgc / REFERENCE_SHGC) * getInternalShadeFactor(type) * solarFactor;
+
+  const shadeLines = getShadeLines(type, exposure, latitudeDeg);
+  const { overhangDepthFt = 0, overhangHeightFt = 0 } = type;
+  const heightFt = openingHeightFt ?? type.windowHeightFt ?? DEFAULT_WINDOW_HEIGHT_FT;
+
+  function getMultiplier(sunlitClf: number, shadedClf: number, shadeLine: number): number {
+    const shadedFraction = clamp((shadeLine * overhangDepthFt - overhangHeightFt) / heightFt, 0, 1);
+    const shadedGain = shadedPeak * shadedClf;
+    const directGain = Math.max(0, sunlitPeak * sunlitClf - shadedGain);
+    return (shadedGain + directGain * (1 - shadedFraction) * sunlitFactor) * transmittance;
+  }
+
+  return {
+    average: getMultiplier(sunlitClfs.average, shadedClfs.average, shadeLines?.daily ?? 0),
+    hourly: sunlitClfs.hourly.map((sunlitClf, index) =>
+      getMultiplier(sunlitClf, getElement(shadedClfs.hourly, index), shadeLines?.hourly[index] ?? 0),
+    ),
+  };
+}
