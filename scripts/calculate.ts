@@ -24,7 +24,10 @@ function calculateFile(filePath: string): object {
   const json = readFileSync(path.resolve(process.env.INIT_CWD ?? '', filePath), 'utf8');
   const { id, input } = parseHouseFile(json);
   const loads = calculateLoads(input);
-  return { ...formatSpace(id, loads), rooms: loads.rooms.map((room) => formatSpace(room.id, room)) };
+  return {
+    ...formatSpace(id, loads),
+    rooms: loads.rooms.map((room) => formatSpace(room.id, room)),
+  };
 }
 
 const filePaths = process.argv.slice(2);

@@ -22,7 +22,6 @@ function parseSeries(cell: string | undefined): number[] {
   return cell?.split(' ').map(Number) ?? [];
 }
 
-
 function parseCells(row: Row, columns: readonly string[]): Record<string, number[]> {
   return Object.fromEntries(columns.map((column) => [column, parseSeries(row[column])]));
 }

@@ -1,3 +1,4 @@
+import { getRow } from '../catalog/getRow';
 import { getTotalFloorAreaFt2 } from '../domain/room';
 import { addBlowerHeat } from './blowerHeat';
 import { calculateDesignBasis, type DesignBasis } from './designBasis';
@@ -10,7 +11,7 @@ import { createLedger, getRoomSums } from './ledger';
 import type { LineItem } from './lineItem';
 import type { LoadInput } from './loadInput';
 import { adjustNegativeLatent } from './negativeLatent';
-import { getElement, sumValues } from './numeric';
+import { sumValues } from './numeric';
 import {
   calculateChecksums,
   calculateTotals,
@@ -97,7 +98,7 @@ export function calculateLoads(input: LoadInput): LoadResult {
       lineItems: ledger.lineItems,
       components: sumComponents(ledger.lineItems),
       totals: calculateTotals(ledger.sumsBtuh, input, basis),
-      glassCurve: getElement(roomCurves, index),
+      glassCurve: getRow(roomCurves, index),
     })),
     checksums: calculateChecksums(totals, floorAreaFt2),
     basis,

@@ -38,7 +38,9 @@ export function addEnvelopeLoads(
       for (const opening of surface.openings) {
         const glazing = glazingTypes.get(opening.typeId);
         if (glazing) {
-          hourlyGains.push(addGlazingLoads(ledger, surface, opening, glazing, basis, input.city.lat));
+          hourlyGains.push(
+            addGlazingLoads(ledger, surface, opening, glazing, basis, input.city.lat),
+          );
         } else {
           addDoorLoads(ledger, surface, opening, getEnvelopeType(opening.typeId), basis);
         }

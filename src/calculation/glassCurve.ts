@@ -1,7 +1,8 @@
+import { getRow } from '../catalog/getRow';
 import { getLoadTables } from '../catalog/loadTables';
 import { allocateLoad, type RoomLedger } from './ledger';
 import { createFactor } from './lineItem';
-import { getElement, sumValues } from './numeric';
+import { sumValues } from './numeric';
 
 /** A house has adequate exposure diversity (AED) while its peak is within this multiple. */
 const PEAK_TO_MEAN_LIMIT = 1.3;
@@ -23,7 +24,7 @@ export interface GlassCurve {
 export function createGlassCurve(hourlyGains: readonly (readonly number[])[]): GlassCurve {
   const { hours } = getLoadTables();
   const hourlyBtuh = hours.map((_, index) =>
-    hourlyGains.reduce((sum, gains) => sum + getElement(gains, index), 0),
+    hourlyGains.reduce((sum, gains) => sum + getRow(gains, index), 0),
   );
   const meanBtuh = sumValues(hourlyBtuh) / hours.length;
   const peakBtuh = Math.max(...hourlyBtuh);

@@ -1,3 +1,4 @@
+import { getRow } from '../catalog/getRow';
 import { getLoadTables } from '../catalog/loadTables';
 import type { BuildingType } from '../catalog/loadTablesSchema';
 import { loadKinds } from '../domain/loadComponents';
@@ -6,7 +7,7 @@ import type { Tightness } from '../domain/systemInputs';
 import type { DesignBasis } from './designBasis';
 import { allocateLoad, type RoomLedger } from './ledger';
 import type { HouseInput, RoomInput } from './loadInput';
-import { getElement, sumValues } from './numeric';
+import { sumValues } from './numeric';
 import { getOutdoorAirFactors } from './outdoorAir';
 
 const MINUTES_PER_HOUR = 60;
@@ -69,7 +70,7 @@ function lookUpAch(
 ): number {
   const { maxFloorAreasFt2, byBuilding } = getLoadTables().airChanges;
   const sizeIndex = maxFloorAreasFt2.filter((maxAreaFt2) => floorAreaFt2 > maxAreaFt2).length;
-  return getElement(byBuilding[getBuildingType(house)][tightness][season], sizeIndex);
+  return getRow(byBuilding[getBuildingType(house)][tightness][season], sizeIndex);
 }
 
 /** Net exhaust adds to leakage and net supply opposes it (Manual J Worksheet E). */
@@ -94,7 +95,10 @@ export function calculateInfiltration(
     if (cfm50 !== undefined) {
       const deltaF = season === 'winter' ? basis.heatDeltaF : basis.coolDeltaF;
       const cfm = convertCfm50(cfm50, house, deltaF, windSpeedsMph[season]);
-      return { source: 'blowerDoor', ach: volumeFt3 > 0 ? (cfm * MINUTES_PER_HOUR) / volumeFt3 : 0 };
+      return {
+        source: 'blowerDoor',
+        ach: volumeFt3 > 0 ? (cfm * MINUTES_PER_HOUR) / volumeFt3 : 0,
+      };
     }
     if (house.tightness !== undefined) {
       const ach = lookUpAch(house.tightness, house, getTotalFloorAreaFt2(rooms), season);

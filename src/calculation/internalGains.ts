@@ -28,7 +28,8 @@ function getRoomWeights(
   const sharesRemainder = (room: RoomInput): boolean => hasEveryValue || room[field] === undefined;
   const remainderPerFt2 = remainder / getTotalFloorAreaFt2(rooms.filter(sharesRemainder));
   return rooms.map(
-    (room) => (room[field] ?? 0) + (sharesRemainder(room) ? remainderPerFt2 * room.floorAreaFt2 : 0),
+    (room) =>
+      (room[field] ?? 0) + (sharesRemainder(room) ? remainderPerFt2 * room.floorAreaFt2 : 0),
   );
 }
 

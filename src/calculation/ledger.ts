@@ -1,3 +1,4 @@
+import { getRow } from '../catalog/getRow';
 import type { LoadComponent, LoadKind } from '../domain/loadComponents';
 import {
   createFactor,
@@ -7,7 +8,7 @@ import {
   type LineItemTerm,
 } from './lineItem';
 import type { RoomInput } from './loadInput';
-import { getElement, sumValues } from './numeric';
+import { sumValues } from './numeric';
 
 /** The line items of one room, collected during one calculation. */
 export interface RoomLedger {
@@ -45,7 +46,17 @@ export function addLineItem(
   if (btuh === 0) return;
   const { component, typeId, surfaceId, openingId } = source;
   const roomId = ledger.room.id;
-  ledger.lineItems.push({ roomId, component, typeId, surfaceId, openingId, load, term, factors, btuh });
+  ledger.lineItems.push({
+    roomId,
+    component,
+    typeId,
+    surfaceId,
+    openingId,
+    load,
+    term,
+    factors,
+    btuh,
+  });
   ledger.sumsBtuh[load] += btuh;
 }
 
@@ -69,7 +80,7 @@ export function allocateLoad(
   const totalWeight = sumValues(usedWeights);
   const source = { component };
   ledgers.forEach((ledger, index) => {
-    const share = createFactor('roomShare', getElement(usedWeights, index) / totalWeight);
+    const share = createFactor('roomShare', getRow(usedWeights, index) / totalWeight);
     addLineItem(ledger, source, load, term, [...factors, share]);
   });
 }

@@ -1,11 +1,4 @@
-/** Returns `values[index]`, and throws rather than let a short table produce NaN. */
-export function getElement<T>(values: readonly T[], index: number): T {
-  const value = values[index];
-  if (value === undefined) {
-    throw new RangeError(`index must be in [0, ${values.length}), received ${index}`);
-  }
-  return value;
-}
+import { getRow } from '../catalog/getRow';
 
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
@@ -22,11 +15,11 @@ export function interpolate(
   position: number,
 ): number {
   const upperIndex = axis.findIndex((point) => point > position);
-  if (upperIndex === 0) return getElement(values, 0);
-  if (upperIndex === -1) return getElement(values, axis.length - 1);
+  if (upperIndex === 0) return getRow(values, 0);
+  if (upperIndex === -1) return getRow(values, axis.length - 1);
 
-  const lowerPoint = getElement(axis, upperIndex - 1);
-  const lowerValue = getElement(values, upperIndex - 1);
-  const fraction = (position - lowerPoint) / (getElement(axis, upperIndex) - lowerPoint);
-  return lowerValue + fraction * (getElement(values, upperIndex) - lowerValue);
+  const lowerPoint = getRow(axis, upperIndex - 1);
+  const lowerValue = getRow(values, upperIndex - 1);
+  const fraction = (position - lowerPoint) / (getRow(axis, upperIndex) - lowerPoint);
+  return lowerValue + fraction * (getRow(values, upperIndex) - lowerValue);
 }

@@ -95,7 +95,11 @@ interface Conductance {
   extent: Factor;
 }
 
-function getAreaConductance(type: EnvelopeType, surface: SurfaceInput, areaFt2: number): Conductance {
+function getAreaConductance(
+  type: EnvelopeType,
+  surface: SurfaceInput,
+  areaFt2: number,
+): Conductance {
   return {
     term: 'conduction',
     coefficient: createFactor('uFactor', getEffectiveUFactor(type, surface)),

@@ -1,7 +1,8 @@
+import { getRow } from '../catalog/getRow';
 import { estimateGlassClass, getLoadTables } from '../catalog/loadTables';
 import type { GlazingType } from '../domain/glazingType';
 import type { Orientation } from '../domain/orientation';
-import { clamp, getElement, interpolate } from './numeric';
+import { clamp, interpolate } from './numeric';
 
 /** The solar tables are for clear single glass, which has this SHGC. */
 const REFERENCE_SHGC = 0.87;
@@ -99,7 +100,7 @@ export function calculateSolarMultipliers(
   return {
     average: getMultiplier(sunlitClfs.average, shadedClfs.average, shadeLines?.daily ?? 0),
     hourly: sunlitClfs.hourly.map((sunlitClf, index) =>
-      getMultiplier(sunlitClf, getElement(shadedClfs.hourly, index), shadeLines?.hourly[index] ?? 0),
+      getMultiplier(sunlitClf, getRow(shadedClfs.hourly, index), shadeLines?.hourly[index] ?? 0),
     ),
   };
 }

@@ -1,9 +1,9 @@
 import type { LoadComponent, LoadKind } from '../domain/loadComponents';
+import { BTUH_PER_TON } from '../units/conversions';
 import type { DesignBasis } from './designBasis';
 import type { LineItem } from './lineItem';
 import type { LoadInput } from './loadInput';
 
-export const BTUH_PER_TON = 12_000;
 /** Btuh per CFM·°F of supply air at sea level. */
 const SUPPLY_AIR_FACTOR = 1.08;
 /** Suits a furnace. */

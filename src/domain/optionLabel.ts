@@ -1,0 +1,5 @@
+/** A choice in a technician's words, with one line of help. */
+export interface OptionLabel {
+  label: string;
+  help: string;
+}
