@@ -20,6 +20,16 @@ export const equipmentTypes = [
 ] as const;
 export type EquipmentType = (typeof equipmentTypes)[number];
 
+export const equipmentTypeLabels: Record<EquipmentType, string> = {
+  furnace: 'Furnace',
+  heatPump: 'Heat pump',
+  acCondenser: 'AC condenser',
+  airHandler: 'Air handler',
+  boiler: 'Boiler',
+  waterHeater: 'Water heater',
+  other: 'Other',
+};
+
 export const maintenanceEntrySchema = z.object({
   id: idSchema,
   date: calendarDateSchema,
