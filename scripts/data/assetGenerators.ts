@@ -2,12 +2,18 @@ import path from 'node:path';
 
 import { generateCities } from './generateCities';
 import { generateCitySearch } from './generateCitySearch';
+import { generateCltdAssignment } from './generateCltdAssignment';
+import { generateConstructions } from './generateConstructions';
+import { generateEraDefaults } from './generateEraDefaults';
 
 export const ASSET_DIRECTORY = path.join(__dirname, '../../assets/data');
 
 export const generatorsByFileName: Record<string, () => object> = {
   'cities.json': generateCities,
   'city-search.json': generateCitySearch,
+  'cltd-assignment.json': generateCltdAssignment,
+  'constructions.json': generateConstructions,
+  'era-defaults.json': generateEraDefaults,
 };
 
 function serializeValue(value: unknown): string {

@@ -6,6 +6,11 @@ import { z } from 'zod';
 
 export const numberCell = z.string().min(1).transform(Number).pipe(z.number());
 
+/** A cell that holds one of the keys of `table`. */
+export function createKeyCell<Key extends string>(table: Record<Key, unknown>): z.ZodType<Key> {
+  return z.enum(Object.keys(table) as Key[]);
+}
+
 /** Reads a CSV file with a header row. An empty cell is absent from the row that is validated. */
 export function readCsvTable<Row>(filePath: string, rowSchema: z.ZodType<Row>): Row[] {
   const { data, errors } = Papa.parse(readFileSync(filePath, 'utf8'), {

@@ -42,12 +42,13 @@ export const familiesByCategory = {
   door: ['door'],
 } as const;
 export type EnvelopeFamily = (typeof familiesByCategory)[EnvelopeCategory][number];
-const envelopeFamilies: EnvelopeFamily[] = Object.values(familiesByCategory).flat();
+export const envelopeFamilies: EnvelopeFamily[] = Object.values(familiesByCategory).flat();
 
 const wallGroupLetters = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'I', 'J', 'K'] as const;
 const atticTemperaturesF = [150, 130, 120, 110, 105, 100, 95] as const;
-const roofRValues = [6, 13, 15, 21, 30, 31] as const;
-const roofShades = ['Dark', 'Medium', 'Light'] as const;
+/** The highest assembly R-value of each roof group. The last group has no upper limit. */
+export const roofRValues = [6, 13, 15, 21, 30, 31] as const;
+export const roofShades = ['Dark', 'Medium', 'Light'] as const;
 
 /** Rows of the cooling load temperature difference (CLTD) table. */
 export const cltdGroups = [
@@ -78,6 +79,15 @@ const roofFinishSchema = z.object({
   hasRadiantBarrier: z.boolean(),
 });
 export type RoofFinish = z.infer<typeof roofFinishSchema>;
+
+export function isBasementWallFamily(family: EnvelopeFamily | undefined): boolean {
+  return basementWallFamilies.some((basementFamily) => basementFamily === family);
+}
+
+/** Whether the cooling group of `family` depends on the roof finish. */
+export function usesRoofFinish(family: EnvelopeFamily | undefined): boolean {
+  return family === 'roof' || family === 'atticCeiling' || family === 'kneeWall';
+}
 
 export const envelopeTypeSchema = z.object({
   id: idSchema,
