@@ -120,7 +120,9 @@ export function findInputUnit(
   kind: QuantityKind,
   unitSystem: UnitSystem,
 ): InputUnit | undefined {
-  const key = resolveUnitKey(toUnitKey(unitText), kind, unitSystem);
+  const typedKey = toUnitKey(unitText);
+  if (typedKey === '' && unitText !== '') return undefined;
+  const key = resolveUnitKey(typedKey, kind, unitSystem);
   return inputUnits[kind].find(
     (unit) => toUnitKey(unit.label) === key || unit.aliases.includes(key),
   );

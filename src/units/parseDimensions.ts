@@ -4,6 +4,8 @@ import { foot, meter, type InputUnit } from './inputUnits';
 import { parseLength } from './parseMeasurement';
 import type { UnitSystem } from './quantityKinds';
 
+const MAX_AMBIGUOUS_SIDE_FT = 1;
+
 /**
  * Parses the sides of `12′ 6″ × 10` to feet. A bare side takes the unit of the others, so
  * `36 × 60 in` is in inches. Throws `InputError`.
@@ -16,11 +18,13 @@ export function parseDimensions(sideTexts: readonly string[], unitSystem: UnitSy
   const sharedUnit = trailingUnit ?? sides.find(({ typedUnit }) => typedUnit)?.typedUnit;
   return sides.map(({ text, value, typedUnit }) => {
     if (typedUnit || !sharedUnit) return value;
-    // `18″ × 40` is as likely to mean 40 feet as 40 inches.
-    if (!trailingUnit && sharedUnit !== foot && sharedUnit !== meter) {
+    const sideFt = parseLength(`${text} ${sharedUnit.label}`, unitSystem).value;
+    // The bare side of `18″ × 40` or `10 × 96″` is as likely to be in feet as in inches.
+    const isSmallUnit = sharedUnit !== foot && sharedUnit !== meter;
+    if (isSmallUnit && (!trailingUnit || sideFt <= MAX_AMBIGUOUS_SIDE_FT)) {
       throw createMissingUnitError(sideTexts, text, sharedUnit, unitSystem);
     }
-    return parseLength(`${text} ${sharedUnit.label}`, unitSystem).value;
+    return sideFt;
   });
 }
 

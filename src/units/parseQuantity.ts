@@ -52,7 +52,7 @@ function parseSum(text: string, kind: QuantityKind, unitSystem: UnitSystem): num
 }
 
 function parseTerm(text: string, kind: QuantityKind, unitSystem: UnitSystem): number {
-  if (/\d.*×/.test(text)) return parseProduct(text, kind, unitSystem);
+  if (text.includes('×')) return parseProduct(text, kind, unitSystem);
   switch (kind) {
     case 'length':
     case 'elevation':

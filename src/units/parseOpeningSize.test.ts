@@ -1,0 +1,63 @@
+import { parseOpeningSize } from './parseOpeningSize';
+import type { UnitSystem } from './quantityKinds';
+
+describe('parseOpeningSize', () => {
+  it.each<[string, UnitSystem, widthInches: number, heightInches: number]>([
+    ['3068', 'IP', 36, 80],
+    ['3068', 'SI', 36, 80],
+    ['21068', 'IP', 34, 80],
+    ['30310', 'IP', 36, 46],
+    ['210410', 'IP', 34, 58],
+    ['16070', 'IP', 192, 84],
+    ['3/0 x 6/8', 'IP', 36, 80],
+    ['2-8 X 6-8', 'IP', 32, 80],
+    ['3x5', 'IP', 36, 60],
+    ['16x7', 'IP', 192, 84],
+    ['2 1/2 x 4', 'IP', 30, 48],
+    ['36" x 60"', 'IP', 36, 60],
+    ['3′ × 6′ 8″', 'IP', 36, 80],
+    [`24' x 8'`, 'IP', 288, 96],
+    ['0,9 x 1,2', 'SI', 35.43, 47.24],
+    ['0.90 × 1.20 m', 'SI', 35.43, 47.24],
+    ['900x1200mm', 'SI', 35.43, 47.24],
+  ])('parses %s in %s', (text, unitSystem, widthInches, heightInches) => {
+    expect(parseOpeningSize(text, unitSystem)).toEqual({
+      isValid: true,
+      widthFt: expect.closeTo(widthInches / 12, 2),
+      heightFt: expect.closeTo(heightInches / 12, 2),
+    });
+  });
+
+  describe.each<[string, UnitSystem, string[]]>([
+    ['36x60', 'IP', ['36″ × 60″']],
+    ['12x18', 'IP', ['12″ × 18″', '12′ × 18′']],
+    ['11068', 'IP', ['1′ 10″ × 6′ 8″', '11′ × 6′ 8″']],
+    ['900x1200', 'SI', ['900 mm × 1200 mm']],
+    ['90x210', 'SI', ['90 cm × 210 cm']],
+  ])('ambiguous %s in %s', (text, unitSystem, suggestions) => {
+    it('is rejected with its likely readings', () => {
+      expect(parseOpeningSize(text, unitSystem)).toMatchObject({ isValid: false, suggestions });
+    });
+
+    it.each(suggestions)('has the valid reading %s', (suggestion) => {
+      expect(parseOpeningSize(suggestion, unitSystem).isValid).toBe(true);
+    });
+  });
+
+  it.each([
+    ['', 'width × height'],
+    ['15', 'width × height'],
+    ['0068', 'width × height'],
+    ['3x5x7', 'width × height'],
+    ['3x', 'missing'],
+    ['0x5', 'greater than 0'],
+    ['-3x5', 'negative'],
+    ['3x5 apples', '“apples” is not a unit'],
+    ['3'.repeat(1000), 'too long'],
+  ])('rejects malformed text %#', (text, expectedMessagePart) => {
+    expect(parseOpeningSize(text, 'IP')).toMatchObject({
+      isValid: false,
+      message: expect.stringContaining(expectedMessagePart),
+    });
+  });
+});

@@ -1,0 +1,43 @@
+import fc from 'fast-check';
+
+import { roundPreservingSum } from './rounding';
+
+describe('roundPreservingSum', () => {
+  const valuesArbitrary = fc.array(fc.integer({ min: -1e7, max: 1e7 }).map((value) => value / 64));
+  const calculateSum = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
+
+  it('rounds up the largest remainders', () => {
+    expect(roundPreservingSum([1.2, 2.45, 3.35])).toEqual([1, 3, 3]);
+  });
+
+  it('rounds up the lower index of equal remainders', () => {
+    expect(roundPreservingSum([100 / 3, 100 / 3, 100 / 3])).toEqual([34, 33, 33]);
+  });
+
+  it('rounds negative values', () => {
+    expect(roundPreservingSum([-1.6, -1.7, 10.2, -0.1])).toEqual([-1, -2, 10, 0]);
+  });
+
+  it('keeps zeros at zero', () => {
+    expect(roundPreservingSum([0, 0.9, -0, 0.9])).toEqual([0, 1, 0, 1]);
+  });
+
+  it('returns integers that add up to the rounded sum', () => {
+    fc.assert(
+      fc.property(valuesArbitrary, (values) => {
+        const expectedSum = Number(calculateSum(values).toFixed(0)) + 0;
+        expect(calculateSum(roundPreservingSum(values))).toBe(expectedSum);
+      }),
+    );
+  });
+
+  it('moves each value by less than 1', () => {
+    fc.assert(
+      fc.property(valuesArbitrary, (values) => {
+        roundPreservingSum(values).forEach((rounded, index) => {
+          expect(Math.abs(rounded - values[index]!)).toBeLessThan(1);
+        });
+      }),
+    );
+  });
+});
