@@ -12,7 +12,7 @@ const modelPatterns: readonly RegExp[] = [
   /^T[TW][BPRX]0(\d\d)/, // TTR036
   // Carrier, Bryant, Payne
   /^2[4-7][A-Z]{3}\d(\d\d)/, // 24ACC636
-  /^38[A-Z]{2,3}0(\d\d)/, // 38CKC036
+  /^38(?:BR|CK|E[STYZ]|T[KRSX]|Y[CKRSX])[A-Z]?0(\d\d)/, // 38CKC036
   /^(?:38|40)M[A-Z]{2,4}(\d\d)/, // 38MAQB12
   /^F[BX]4[A-Z]{3}0(\d\d)/, // FB4CNF036
   /^[12]\d\d[A-Z]N[A-Z]0(\d\d)/, // 113ANA036
