@@ -1,5 +1,11 @@
 import type { MaintenanceEntry } from './equipment';
-import { describeDueDate, formatDueBadge, getServiceStatus, isServiceDue } from './serviceStatus';
+import {
+  describeDueDate,
+  formatDueBadge,
+  getServiceStatus,
+  isServiceDue,
+  sortMaintenanceEntries,
+} from './serviceStatus';
 
 const TODAY = '2027-01-10';
 
@@ -86,5 +92,16 @@ describe('formatDueBadge', () => {
     ['2027-01-31', 'Due in 3 weeks'],
   ])('labels %s as %s', (dueDate, expectedText) => {
     expect(formatDueBadge(getStatusForDueDate(dueDate).nextService!)).toBe(expectedText);
+  });
+});
+
+describe('sortMaintenanceEntries', () => {
+  it('orders by date and then by index, both descending', () => {
+    const entries = [
+      createEntry('2026-10-01', '2027-04-01'),
+      createEntry('2026-03-01'),
+      createEntry('2026-10-01'),
+    ];
+    expect(sortMaintenanceEntries(entries)).toEqual([entries[2], entries[0], entries[1]]);
   });
 });

@@ -1,5 +1,6 @@
 import { countDaysBetween, type CalendarDate } from './calendarDate';
 import type { MaintenanceEntry } from './equipment';
+import { findLatestMaintenanceEntry } from './latestMaintenance';
 
 export const DUE_SOON_DAY_COUNT = 30;
 
@@ -41,7 +42,7 @@ export function getServiceStatus(
   entries: readonly MaintenanceEntry[],
   today: CalendarDate,
 ): ServiceStatus {
-  const [latestEntry] = sortMaintenanceEntries(entries);
+  const latestEntry = findLatestMaintenanceEntry(entries);
   const dueDate = latestEntry?.nextDue;
   return {
     lastServiceDate: latestEntry?.date,

@@ -2,29 +2,24 @@ import { parseOpeningSize } from './parseOpeningSize';
 import type { UnitSystem } from './quantityKinds';
 
 describe('parseOpeningSize', () => {
-  it.each<[string, UnitSystem, widthInches: number, heightInches: number]>([
-    ['3068', 'IP', 36, 80],
-    ['3068', 'SI', 36, 80],
-    ['21068', 'IP', 34, 80],
-    ['30310', 'IP', 36, 46],
-    ['210410', 'IP', 34, 58],
-    ['16070', 'IP', 192, 84],
-    ['3/0 x 6/8', 'IP', 36, 80],
-    ['2-8 X 6-8', 'IP', 32, 80],
-    ['3x5', 'IP', 36, 60],
-    ['16x7', 'IP', 192, 84],
-    ['2 1/2 x 4', 'IP', 30, 48],
-    ['36" x 60"', 'IP', 36, 60],
-    ['3′ × 6′ 8″', 'IP', 36, 80],
-    [`24' x 8'`, 'IP', 288, 96],
-    ['0,9 x 1,2', 'SI', 35.43, 47.24],
-    ['0.90 × 1.20 m', 'SI', 35.43, 47.24],
-    ['900x1200mm', 'SI', 35.43, 47.24],
-  ])('parses %s in %s', (text, unitSystem, widthInches, heightInches) => {
-    expect(parseOpeningSize(text, unitSystem)).toEqual({
-      isValid: true,
-      widthFt: expect.closeTo(widthInches / 12, 2),
-      heightFt: expect.closeTo(heightInches / 12, 2),
+  describe.each<[UnitSystem, widthInches: number, heightInches: number, texts: string[]]>([
+    ['IP', 36, 80, ['3068', '3/0 x 6/8', '3-0 X 6-8', '3′ × 6′ 8″']],
+    ['IP', 34, 46, ['210310', '2/10 x 3/10']],
+    ['IP', 34, 80, ['21068']],
+    ['IP', 36, 46, ['30310']],
+    ['IP', 192, 84, ['16070', '16x7']],
+    ['IP', 36, 60, ['3x5', '36" x 60"', '36x60"']],
+    ['IP', 30, 48, ['2 1/2 x 4']],
+    ['IP', 288, 96, [`24' x 8'`]],
+    ['SI', 36, 80, ['3068']],
+    ['SI', 35.43, 47.24, ['0,9 x 1,2', '0.90 × 1.20 m', '900x1200mm']],
+  ])('in %s, %d by %d inches', (unitSystem, widthInches, heightInches, texts) => {
+    it.each(texts)('parses %s', (text) => {
+      expect(parseOpeningSize(text, unitSystem)).toEqual({
+        isValid: true,
+        widthFt: expect.closeTo(widthInches / 12, 2),
+        heightFt: expect.closeTo(heightInches / 12, 2),
+      });
     });
   });
 
