@@ -1,4 +1,8 @@
-import type { CityNameRow, CitySearchAsset } from '../../src/catalog/cityAssets';
+import {
+  type CityNameRow,
+  type CitySearchAsset,
+  getInitialsMask,
+} from '../../src/catalog/cityAssets';
 import { normalizeSearchText } from '../../src/domain/searchText';
 import { ValuePool } from './ValuePool';
 import { getDistanceKm, readStations, type Station } from './weatherStations';
@@ -59,17 +63,24 @@ export function generateCitySearch(): CitySearchAsset {
   const names: CityNameRow[] = [];
 
   stations.forEach((station, cityIndex) => {
+    const regionKey = createRegionKey(station);
     for (const nameKey of createNameKeys(station.cityName)) {
-      names.push([nameKey, cityIndex, regionKeys.add(createRegionKey(station))]);
+      const initialsMask = getInitialsMask(nameKey + regionKey + createKey(station.stationName));
+      names.push([nameKey, cityIndex, regionKeys.add(regionKey), initialsMask]);
     }
     if (station.nearbyCities.length === 0) return;
 
-    const regionKeyIndex = regionKeys.add(
-      createRegionKey(station, findNeighbors(station, stations)),
-    );
+    const nearbyRegionKey = createRegionKey(station, findNeighbors(station, stations));
     for (const nearbyCityName of station.nearbyCities) {
       for (const nameKey of createNameKeys(nearbyCityName)) {
-        names.push([nameKey, cityIndex, regionKeyIndex, nearbyCityName]);
+        const initialsMask = getInitialsMask(nameKey + nearbyRegionKey);
+        names.push([
+          nameKey,
+          cityIndex,
+          regionKeys.add(nearbyRegionKey),
+          initialsMask,
+          nearbyCityName,
+        ]);
       }
     }
   });

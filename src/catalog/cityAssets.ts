@@ -29,6 +29,8 @@ export type CityNameRow = [
   nameKey: string,
   cityIndex: number,
   regionKeyIndex: number,
+  /** `getInitialsMask` of all the keys that this row is matched against. */
+  initialsMask: number,
   nearbyCityName?: string,
 ];
 
@@ -42,4 +44,10 @@ export interface CitySearchAsset {
   stationKeys: string[];
   /** The primary stations of the largest cities. */
   suggestedCityIndexes: number[];
+}
+
+/** Returns a bit set of the first characters of the words of `key`. Characters can share a bit. */
+export function getInitialsMask(key: string): number {
+  const words = key.trim().split(/ +/);
+  return words.reduce((mask, word) => mask | (1 << (word.charCodeAt(0) % 28)), 0);
 }

@@ -1,6 +1,6 @@
 import { splitSearchWords } from '../domain/searchText';
 import { type City, getCityByIndex } from './cities';
-import type { CityNameRow, CitySearchAsset } from './cityAssets';
+import { type CityNameRow, type CitySearchAsset, getInitialsMask } from './cityAssets';
 import { getRow } from './getRow';
 
 export interface CityMatch {
@@ -76,22 +76,27 @@ function findRankedNames(query: Query, limit: number): CityNameRow[] {
     nearby: [] as CityNameRow[],
   }));
 
+  const queryMask = getInitialsMask(query.key);
+
   // This loop runs for every name on each keystroke, so it avoids destructuring and sorting.
-  for (const row of names) {
+  names.forEach((row) => {
+    // The mask rejects most rows before any string is searched.
+    if ((row[3] & queryMask) !== queryMask) return;
+
     const nameKey = row[0];
     const regionKey = getRow(regionKeys, row[2]);
-    const isNearby = row[3] !== undefined;
+    const isNearby = row[4] !== undefined;
     const stationKey = isNearby ? '' : getRow(stationKeys, row[1]);
-    if (!hasEveryWord(query, nameKey, regionKey, stationKey)) continue;
+    if (!hasEveryWord(query, nameKey, regionKey, stationKey)) return;
 
     const rank = getMatchRank(query, nameKey, regionKey);
-    if (isNearby && rank === matchRanks.otherWords) continue;
+    if (isNearby && rank === matchRanks.otherWords) return;
 
     const bucket = getRow(buckets, rank);
     const rows = isNearby ? bucket.nearby : bucket.own;
     const isSameStation = rows[rows.length - 1]?.[1] === row[1];
     if (rows.length < limit && !isSameStation) rows.push(row);
-  }
+  });
   return buckets.flatMap((bucket) => [...bucket.own, ...bucket.nearby]);
 }
 
@@ -113,7 +118,7 @@ export function searchCities(queryText: string, limit = DEFAULT_LIMIT): CityMatc
     wordKeys: [...new Set(wordKeys)].sort((a, b) => b.length - a.length),
   };
   const matchesByCityIndex = new Map<number, CityMatch>();
-  for (const [, cityIndex, , nearbyCityName] of findRankedNames(query, limit)) {
+  for (const [, cityIndex, , , nearbyCityName] of findRankedNames(query, limit)) {
     if (matchesByCityIndex.size === limit) break;
     if (!matchesByCityIndex.has(cityIndex)) {
       matchesByCityIndex.set(cityIndex, { city: getCityByIndex(cityIndex), nearbyCityName });
