@@ -5,10 +5,13 @@ import { generateCitySearch } from './generateCitySearch';
 import { generateCltdAssignment } from './generateCltdAssignment';
 import { generateConstructions } from './generateConstructions';
 import { generateEraDefaults } from './generateEraDefaults';
+import { generateLoadTables } from './loadTables';
 
 export const ASSET_DIRECTORY = path.join(__dirname, '../../assets/data');
 
 export const generatorsByFileName: Record<string, () => object> = {
+  // First, because the glazing constructions read the glass classes of this asset.
+  'load-tables.json': generateLoadTables,
   'cities.json': generateCities,
   'city-search.json': generateCitySearch,
   'cltd-assignment.json': generateCltdAssignment,

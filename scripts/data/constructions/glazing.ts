@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { estimateGlassClass } from '../../../src/catalog/loadTables';
 import type { GlassClass } from '../../../src/domain/glazingType';
 import { createKeyCell, numberCell, readSourceTable } from '../readSourceTable';
 import { capitalize, type Definition } from './definition';
@@ -75,11 +76,7 @@ const products = {
   },
 };
 
-const panes = {
-  1: 'single pane',
-  2: 'double pane',
-  3: 'triple pane',
-};
+const panes = { 1: 'single', 2: 'double', 3: 'triple' };
 
 const glasses = {
   clear: { code: 'C', label: 'clear', doubleClass: 'doubleClear' },
@@ -121,16 +118,18 @@ const glazingSchema = z.object({
 });
 type GlazingRow = z.infer<typeof glazingSchema>;
 
-/** The pane count that the calculation infers for a type without a glass class. */
-function estimatePaneCount(uFactor: number): number {
-  if (uFactor >= 0.85) return 1;
-  return uFactor >= 0.3 ? 2 : 3;
-}
+/** Returns a class only where the calculation's own estimate has the wrong pane count. */
+function getGlassClass({
+  paneCount,
+  glass,
+  storm,
+  uFactor,
+  shgc,
+}: GlazingRow): GlassClass | undefined {
+  // A storm sash acts as a further pane, so the description does not fix the class.
+  if (paneCount === undefined || storm) return undefined;
+  if (estimateGlassClass(uFactor, shgc).startsWith(panes[paneCount])) return undefined;
 
-/** A storm sash acts as a further pane, so for those the estimate stands. */
-function getGlassClass({ paneCount, glass, storm, uFactor }: GlazingRow): GlassClass | undefined {
-  if (paneCount === undefined || storm || paneCount === estimatePaneCount(uFactor))
-    return undefined;
   if (paneCount === 2) return glasses[glass].doubleClass;
   if (paneCount === 1) return glass === 'clear' ? 'singleClear' : 'singleTinted';
   // The shade table has no triple low-e class; tinted is the one of similar SHGC.
@@ -152,7 +151,7 @@ function defineGlazingProduct(row: GlazingRow): Definition {
   const glass = glasses[row.glass];
   const frame = frames[row.frame];
   const storm = row.storm && storms[row.storm];
-  const paneLabel = row.paneCount && panes[row.paneCount];
+  const paneLabel = row.paneCount && `${panes[row.paneCount]} pane`;
   const glassCode = `${row.paneCount ?? ''}${glass.code}${row.hasArgon ? 'A' : ''}`;
   return {
     number: `${product.prefix}-${glassCode}-${frame.code}${storm?.code ?? ''}`,

@@ -191,8 +191,8 @@ function defineRenderedWalls(): Definition[] {
 
 export function defineMasonryWalls(): Definition[] {
   return [
-    ...combine(basementMasonry, [...linings, createBoardLining(15)]).map(defineLinedWall),
     ...combine(aboveGradeMasonry, linings).map(defineLinedWall),
+    ...combine(basementMasonry, [...linings, createBoardLining(15)]).map(defineLinedWall),
     ...defineCavityWalls(),
     ...defineRenderedWalls(),
   ];
