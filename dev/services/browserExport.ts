@@ -15,7 +15,8 @@ async function openPrintDialog(html: string): Promise<void> {
   frame.sandbox.add('allow-same-origin', 'allow-modals');
   frame.srcdoc = html;
   await new Promise((resolve) => {
-    frame.onload = resolve;
+    // Chromium defers a `print` made during the load event, and then pauses the page mid-render.
+    frame.onload = () => setTimeout(resolve);
     document.body.append(frame);
   });
   frame.contentWindow?.print();
