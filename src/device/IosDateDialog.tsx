@@ -2,10 +2,11 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, Text, useColorScheme, View } from 'react-native';
 
+import { toCalendarDate } from '../domain/calendarDate';
 import type { DateDialogProps } from '../services/DatePicker';
 import { darkColors, lightColors } from '../theme/colors';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '../theme/metrics';
-import { formatPickerDate, parsePickerDates } from './pickerDates';
+import { parsePickerDates } from './parsePickerDates';
 
 /** iOS has a calendar view but no date dialog. The system font matches the calendar's. */
 export function IosDateDialog(props: DateDialogProps): ReactElement {
@@ -37,7 +38,7 @@ export function IosDateDialog(props: DateDialogProps): ReactElement {
               mode="date"
               display="inline"
               accentColor={colors.action}
-              onValueChange={(_event, pickedDate) => setDate(formatPickerDate(pickedDate))}
+              onValueChange={(_event, pickedDate) => setDate(toCalendarDate(pickedDate))}
             />
           </ScrollView>
           <View style={[styles.actions, { borderColor: colors.cardBorder }]}>

@@ -4,7 +4,7 @@ import type { PermissionStatus } from './PermissionStatus';
 
 export interface ScannerViewProps {
   isTorchOn: boolean;
-  /** Receives the decoded text once per frame that holds a code. */
+  /** Receives the decoded text of each frame. expo-camera limits identical frames to 2 a second. */
   onScan: (data: string) => void;
   /** The camera is absent or cannot start. */
   onMountError: () => void;
