@@ -1,13 +1,19 @@
 import {
+  createPopulatedHarness,
+  exportBackupBytes,
+  importBytes,
+} from '../../test/support/archiveHarness';
+import {
   createStorageHarness,
-  createStoredProject,
+  readStoredData,
   relaunchStorage,
 } from '../../test/support/storageHarness';
 
-test('a project survives a relaunch', async () => {
-  const harness = await createStorageHarness();
-  const project = createStoredProject();
-  await harness.storage.projects.save(project);
-  await relaunchStorage(harness);
-  expect(await harness.storage.projects.load(project.id)).toEqual(project);
+// The platform presets resolve a different build of fflate than Node does.
+test('a restored backup is whole after a relaunch', async () => {
+  const sender = await createPopulatedHarness();
+  const receiver = await createStorageHarness();
+  await importBytes(receiver, await exportBackupBytes(sender));
+  await relaunchStorage(receiver);
+  expect(await readStoredData(receiver)).toEqual(await readStoredData(sender));
 });

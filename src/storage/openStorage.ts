@@ -1,4 +1,6 @@
 import type { Services } from '../services/Services';
+import { createArchiveService, type ArchiveService } from './archive/archiveService';
+import { settlePendingImport } from './archive/pendingImport';
 import { createChangeNotifier, type ChangeNotifier } from './changeNotifier';
 import { migrations } from './database/migrations';
 import { openConnection } from './database/openConnection';
@@ -17,6 +19,7 @@ export interface Storage {
   projects: ProjectRepository;
   equipment: EquipmentRepository;
   preferences: PreferenceRepository;
+  archives: ArchiveService;
   subscribe: ChangeNotifier['subscribe'];
   /** Closes the database after every queued write. */
   close(): Promise<void>;
@@ -33,6 +36,8 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
   const { fileStore } = services;
   const context: StorageContext = { connection, fileStore, notifier, preferences };
 
+  // A full disk must not lock the user out. `hasUnfinishedImport` reports what is left.
+  await settlePendingImport(context).catch(() => undefined);
   // No editor is open yet, so no image is waiting for its record to be saved.
   await deleteUnreferencedImages(context);
 
@@ -40,6 +45,7 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
     projects: createProjectRepository(context),
     equipment: createEquipmentRepository(context),
     preferences,
+    archives: createArchiveService(context),
     subscribe: notifier.subscribe,
     close: connection.close,
   };
