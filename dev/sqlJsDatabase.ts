@@ -3,7 +3,7 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { SqlDatabase, SqlRow, SqlValue } from '../src/services/SqlDatabase';
 
 export interface SqlJsDatabase extends SqlDatabase {
-  /** Returns the database file. An open transaction is rolled back. */
+  /** Returns the database file. Throws inside a write transaction. */
   exportBytes(): Uint8Array;
 }
 
@@ -34,19 +34,11 @@ export async function openSqlJsDatabase({
     }
   }
 
-  function exportBytes(): Uint8Array {
-    // `export` reopens the connection, which resets the foreign-key pragma.
-    const [pragma] = selectRows('PRAGMA foreign_keys');
-    const exportedBytes = database.export();
-    database.run(`PRAGMA foreign_keys = ${pragma?.foreign_keys}`);
-    return exportedBytes;
-  }
-
   return {
-    exportBytes,
+    exportBytes: () => database.export(),
     async execute(sql) {
       database.run(sql);
-      if (sql === 'COMMIT') await onCommit?.(exportBytes());
+      if (sql === 'COMMIT') await onCommit?.(database.export());
     },
     async run(sql, parameters) {
       database.run(sql, [...parameters]);

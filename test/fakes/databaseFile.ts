@@ -34,6 +34,8 @@ export function createMemoryDatabaseFile({
     },
     async open() {
       faults.checkOperation('open');
+      // A kill discards an open transaction. ROLLBACK fails when there is none.
+      await current?.execute('ROLLBACK').catch(() => undefined);
       const database = await openSqlJsDatabase({ bytes: getBytes() });
       current = database;
       return {

@@ -54,7 +54,8 @@ export async function openConnection(
   try {
     await prepareDatabase(database, migrations);
   } catch (error) {
-    await database.close();
+    // The cause of the failure matters more than a second error from closing.
+    await database.close().catch(() => undefined);
     throw error;
   }
   const enqueueTask = createTaskQueue();

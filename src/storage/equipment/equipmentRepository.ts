@@ -1,10 +1,10 @@
 import type { Equipment } from '../../domain/equipment';
+import { normalizeSerial } from '../../domain/serialNumber';
 import { queryTexts, type Page } from '../database/queries';
 import { deleteUnreferencedImages } from '../imageCleanup';
 import { parseEquipment } from '../recordParsers';
 import type { StorageContext } from '../storageContext';
 import {
-  createSerialKey,
   deleteEquipmentRows,
   readEquipment,
   readPhotoFileNames,
@@ -31,7 +31,7 @@ export interface EquipmentRepository {
   listSummaries(query: EquipmentFilter & Page): Promise<EquipmentSummary[]>;
   listByProject(projectId: string): Promise<EquipmentSummary[]>;
   count(filter?: EquipmentFilter): Promise<number>;
-  /** Ignores letter case, spaces and hyphens. A blank serial number matches nothing. */
+  /** Ignores letter case, spaces and punctuation. A blank serial number matches nothing. */
   findBySerial(serial: string, excludedId?: string): Promise<EquipmentSummary | undefined>;
   /** Each recorded site once, in alphabetical order. */
   listSites(): Promise<string[]>;
@@ -84,7 +84,7 @@ export function createEquipmentRepository(context: StorageContext): EquipmentRep
     },
 
     async findBySerial(serial, excludedId) {
-      if (createSerialKey(serial) === '') return undefined;
+      if (normalizeSerial(serial) === '') return undefined;
       return (await listMatches({ serial })).find(({ id }) => id !== excludedId);
     },
 

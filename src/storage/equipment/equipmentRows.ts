@@ -1,5 +1,6 @@
 import type { Equipment } from '../../domain/equipment';
 import { findLatestMaintenanceEntry } from '../../domain/latestMaintenance';
+import { normalizeSerial } from '../../domain/serialNumber';
 import type { SqlDatabase } from '../../services/SqlDatabase';
 import { createSearchText, queryTexts } from '../database/queries';
 import { decodeRow, encodeRow, upsertRows, type RecordTable } from '../database/recordRows';
@@ -36,11 +37,6 @@ const maintenanceEntryTable: RecordTable = {
 
 const photoTable = { name: 'equipmentPhotos', primaryKey: ['equipmentId', 'sortOrder'] };
 
-/** A typed and a scanned serial number often differ in letter case, spaces and hyphens. */
-export function createSerialKey(serial: string): string {
-  return serial.replace(/[\s-]/g, '').toLowerCase();
-}
-
 export function readPhotoFileNames(database: SqlDatabase, equipmentId: string): Promise<string[]> {
   return queryTexts(
     database,
@@ -74,7 +70,7 @@ export async function readEquipment(
 export async function writeEquipment(database: SqlDatabase, unit: Equipment): Promise<void> {
   const equipmentId = unit.id;
   const latestEntry = findLatestMaintenanceEntry(unit.maintenanceEntries);
-  const serialKey = createSerialKey(unit.serial);
+  const serialKey = normalizeSerial(unit.serial);
   await database.run('DELETE FROM equipment WHERE id = ?', [equipmentId]);
   await upsertRows(database, equipmentTable, [
     {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema, storedFileNameSchema } from '../../domain/commonSchemas';
 import { equipmentTypes } from '../../domain/equipment';
+import { normalizeSerial } from '../../domain/serialNumber';
 import type { SqlDatabase } from '../../services/SqlDatabase';
 import {
   createSearchConditions,
@@ -10,7 +11,6 @@ import {
   type Page,
   type SqlFragment,
 } from '../database/queries';
-import { createSerialKey } from './equipmentRows';
 
 const optionalTextSchema = z.string().optional().catch(undefined);
 const optionalDateSchema = calendarDateSchema.optional().catch(undefined);
@@ -39,7 +39,7 @@ export interface EquipmentFilter {
   search?: string;
   projectId?: string;
   site?: string;
-  /** The whole serial number, ignoring letter case, spaces and hyphens. */
+  /** The whole serial number, ignoring letter case, spaces and punctuation. */
   serial?: string;
   /** `YYYY-MM-DD`. Also sorts by due date, earliest first, instead of by last edit. */
   dueOnOrBefore?: string;
@@ -52,7 +52,7 @@ function createFilterClause(filter: EquipmentFilter): SqlFragment {
   const valuesByCondition = {
     'projectId = ?': filter.projectId,
     'site = ?': filter.site,
-    'serialKey = ?': filter.serial && createSerialKey(filter.serial),
+    'serialKey = ?': filter.serial && normalizeSerial(filter.serial),
     'nextDue <= ?': filter.dueOnOrBefore,
   };
   const conditions = Object.entries(valuesByCondition).flatMap(([sql, value]) =>
