@@ -1,5 +1,6 @@
 import { getRow } from '../catalog/getRow';
 import { getTotalFloorAreaFt2 } from '../domain/room';
+import { sumValues } from '../units/rounding';
 import { addBlowerHeat } from './blowerHeat';
 import { calculateDesignBasis, type DesignBasis } from './designBasis';
 import { addDuctLoads, selectDuctLosses, type DuctLosses } from './ducts';
@@ -11,7 +12,6 @@ import { createLedger, getRoomSums } from './ledger';
 import type { LineItem } from './lineItem';
 import type { LoadInput } from './loadInput';
 import { adjustNegativeLatent } from './negativeLatent';
-import { sumValues } from './numeric';
 import {
   calculateChecksums,
   calculateTotals,

@@ -1,10 +1,10 @@
 import { loadKinds, type LoadKind } from '../domain/loadComponents';
 import { getTotalFloorAreaFt2 } from '../domain/room';
+import { sumValues } from '../units/rounding';
 import { estimateDuctLoads } from './ductEstimate';
 import { allocateLoad, getRoomSums, type RoomLedger } from './ledger';
 import { createFactor, type Factor } from './lineItem';
 import type { LoadInput } from './loadInput';
-import { sumValues } from './numeric';
 
 /** The input that set a duct load, in order of precedence. */
 export type DuctLossSource = 'entered' | 'estimated' | 'ductLossPct' | 'notEntered';

@@ -1,8 +1,8 @@
 import { getRow } from '../catalog/getRow';
 import { getLoadTables } from '../catalog/loadTables';
+import { sumValues } from '../units/rounding';
 import { allocateLoad, type RoomLedger } from './ledger';
 import { createFactor } from './lineItem';
-import { sumValues } from './numeric';
 
 /** A house has adequate exposure diversity (AED) while its peak is within this multiple. */
 const PEAK_TO_MEAN_LIMIT = 1.3;

@@ -4,10 +4,10 @@ import type { BuildingType } from '../catalog/loadTablesSchema';
 import { loadKinds } from '../domain/loadComponents';
 import { getTotalFloorAreaFt2 } from '../domain/room';
 import type { Tightness } from '../domain/systemInputs';
+import { sumValues } from '../units/rounding';
 import type { DesignBasis } from './designBasis';
 import { allocateLoad, type RoomLedger } from './ledger';
 import type { HouseInput, RoomInput } from './loadInput';
-import { sumValues } from './numeric';
 import { getOutdoorAirFactors } from './outdoorAir';
 
 const MINUTES_PER_HOUR = 60;

@@ -1,9 +1,9 @@
 import { getPeopleCount } from '../domain/project';
 import { getTotalFloorAreaFt2 } from '../domain/room';
+import { sumValues } from '../units/rounding';
 import { allocateLoad, getFloorAreas, type RoomLedger } from './ledger';
 import { createFactor } from './lineItem';
 import type { HouseInput, RoomInput } from './loadInput';
-import { sumValues } from './numeric';
 
 const gainsPerPersonBtuh = { sensible: 230, latent: 200 };
 

@@ -1,5 +1,6 @@
 import { getRow } from '../catalog/getRow';
 import type { LoadComponent, LoadKind } from '../domain/loadComponents';
+import { sumValues } from '../units/rounding';
 import {
   createFactor,
   type Factor,
@@ -8,7 +9,6 @@ import {
   type LineItemTerm,
 } from './lineItem';
 import type { RoomInput } from './loadInput';
-import { sumValues } from './numeric';
 
 /** The line items of one room, collected during one calculation. */
 export interface RoomLedger {

@@ -1,6 +1,6 @@
+import { sumValues } from '../units/rounding';
 import { addLineItem, getRoomSums, type RoomLedger } from './ledger';
 import { createFactor } from './lineItem';
-import { sumValues } from './numeric';
 
 /**
  * Dry outdoor air can make a room's latent sum negative; no other load can be. Such a room is

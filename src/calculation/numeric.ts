@@ -4,10 +4,6 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** Interpolates `values` linearly over the ascending `axis`, holding the end values outside it. */
 export function interpolate(
   axis: readonly number[],

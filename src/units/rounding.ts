@@ -10,14 +10,20 @@ export function roundToDecimals(value: number, decimalCount: number): number {
   return value < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
 
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 /**
- * Rounds `values` to integers that add up to their rounded sum (largest remainder method).
- * Each result is the floor or ceiling of its input; of equal remainders the lower index rounds up.
+ * Rounds `values` to integers that add up to `total` (largest remainder method), which must be the
+ * floor or ceiling of their sum. Each result is the floor or ceiling of its input; of equal
+ * remainders the lower index rounds up.
  */
-export function roundPreservingSum(values: readonly number[]): number[] {
-  const calculateSum = (addends: readonly number[]): number =>
-    addends.reduce((sum, addend) => sum + addend, 0);
-  const shortfall = roundToDecimals(calculateSum(values), 0) - calculateSum(values.map(Math.floor));
+export function roundPreservingSum(
+  values: readonly number[],
+  total = roundToDecimals(sumValues(values), 0),
+): number[] {
+  const shortfall = Math.max(0, total - sumValues(values.map(Math.floor)));
   const roundedUpIndexes = new Set(
     values
       .map((value, index) => ({ index, remainder: value - Math.floor(value) }))
