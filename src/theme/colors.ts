@@ -45,6 +45,7 @@ export const lightColors = {
   actionFill: '#FFF1EB',
   highlight: '#FFFAF6',
   indicator: '#FF6B00',
+  selection: 'rgba(255, 107, 0, 0.35)',
   destructive: '#B91C1C',
   onDestructive: '#FFFFFF',
 
