@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_FORM_WIDTH, spacing } from '../theme/metrics';
+import { useLayout } from '../theme/useLayout';
+import { Column } from './Column';
+import { Grid } from './Grid';
+import { Notice } from './Notice';
+
+interface PageFooterProps extends PropsWithChildren {
+  /** Why the form was not saved. */
+  error?: string;
+}
+
+/** The buttons under a page, in equal widths and clear of the home bar. */
+export function PageFooter({ error, children }: PageFooterProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { gutter } = useLayout();
+  const paddingBottom = Math.max(insets.bottom, spacing.md);
+  return (
+    <Column gap="sm" style={[styles.footer, { paddingHorizontal: gutter, paddingBottom }]}>
+      {error ? <Notice tone="danger" message={error} /> : null}
+      <Grid minItemWidth={70}>{children}</Grid>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center', paddingTop: spacing.md },
+});

@@ -1,0 +1,128 @@
+import { useEffect, useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { TextInput, View } from 'react-native';
+
+import type { QuantityKind } from '../../units/quantityKinds';
+import { Chip } from '../Chip';
+import { applyKey, type Selection } from '../keypad/applyKey';
+import { useKeypadStore } from '../keypad/keypadStore';
+import { FieldFrame, type FieldLabelProps } from './FieldFrame';
+import { useFieldRegistration } from './FieldGroup';
+import { InputBox } from './InputBox';
+import type { TypedText } from './useTypedText';
+
+export interface KeypadFieldProps extends FieldLabelProps {
+  /** Selects the keys beside the digits. */
+  kind: QuantityKind;
+  typed: TypedText;
+  /** How the typed text was read, such as "= 13.5 ft". */
+  reading?: string;
+  unit?: string;
+  placeholder?: string;
+  autoFocus?: boolean;
+  /** Chips that offer common values. */
+  suggestions?: ReactNode;
+  /** Places controls around the input box. */
+  renderBox?: (box: ReactElement) => ReactElement;
+}
+
+/** A text input that opens the app's keypad. A hardware keyboard and paste work as usual. */
+export function KeypadField({
+  label,
+  help,
+  error,
+  badge,
+  kind,
+  typed,
+  reading,
+  suggestions,
+  renderBox = (box) => box,
+  ...inputOptions
+}: KeypadFieldProps): ReactElement {
+  const fieldId = useId();
+  const keypadStore = useKeypadStore();
+  const inputRef = useRef<TextInput>(null);
+  const frameRef = useRef<View>(null);
+  const selection = useRef<Selection>({ start: 0, end: 0 });
+  const [caretAfterKey, setCaretAfterKey] = useState<Selection>();
+  const [isFocused, setIsFocused] = useState(false);
+  const { focusNext, reportFocus } = useFieldRegistration(inputRef, typed.isInvalid || !!error);
+  const message = typed.isInvalid ? typed.message : error;
+
+  useEffect(() => {
+    if (!isFocused) return;
+    keypadStore.getState().attach({
+      fieldId,
+      label,
+      kind,
+      reading: reading ? `${typed.text} ${reading}` : '',
+      pressNext: focusNext,
+      pressKey: (key) => {
+        const { text, caret } = applyKey(typed.text, selection.current, key);
+        selection.current = { start: caret, end: caret };
+        setCaretAfterKey(selection.current);
+        typed.changeText(text);
+      },
+    });
+  });
+  useEffect(
+    () => (isFocused ? () => keypadStore.getState().detach(fieldId) : undefined),
+    [isFocused, keypadStore, fieldId],
+  );
+
+  const corrections = typed.suggestions.map((text) => (
+    <Chip
+      key={text}
+      label={`Use ${text}`}
+      onPress={() => {
+        typed.changeText(text);
+        typed.endTyping();
+      }}
+    />
+  ));
+  return (
+    <FieldFrame
+      ref={frameRef}
+      {...{ label, badge }}
+      help={reading ?? help}
+      error={message}
+      suggestions={corrections.length > 0 ? corrections : suggestions}
+    >
+      {renderBox(
+        <InputBox
+          {...inputOptions}
+          inputRef={inputRef}
+          label={label}
+          accessibilityHint={inputOptions.unit}
+          hasError={message !== undefined}
+          value={typed.text}
+          selection={caretAfterKey}
+          showSoftInputOnFocus={false}
+          selectTextOnFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          submitBehavior="submit"
+          onSubmitEditing={focusNext}
+          onChangeText={(text) => {
+            setCaretAfterKey(undefined);
+            typed.changeText(text);
+          }}
+          onSelectionChange={(event) => {
+            selection.current = event.nativeEvent.selection;
+            setCaretAfterKey(undefined);
+          }}
+          onFocus={() => {
+            selection.current = { start: 0, end: typed.text.length };
+            setIsFocused(true);
+            reportFocus(frameRef.current);
+          }}
+          onBlur={() => {
+            setCaretAfterKey(undefined);
+            setIsFocused(false);
+            reportFocus(null);
+            typed.endTyping();
+          }}
+        />,
+      )}
+    </FieldFrame>
+  );
+}

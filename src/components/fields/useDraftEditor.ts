@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+import { createStore, useStore } from 'zustand';
+
+import { commitEdit, createHistory, getEditBase, revertTyping } from '../../store/editHistory';
+import type { Editor } from './editor';
+import { useFieldGroup, type FieldGroup } from './FieldGroup';
+
+export interface DraftEditor<Draft, Valid> extends Editor<Draft> {
+  isDirty: boolean;
+  /** Pass to the page that holds the fields. */
+  fields: FieldGroup;
+  /** Returns the valid record, or undefined after showing what is missing or invalid. */
+  submit: () => Valid | undefined;
+}
+
+function getErrors(schema: z.ZodType, draft: unknown): Record<string, string> {
+  const issues = schema.safeParse(draft).error?.issues ?? [];
+  return Object.fromEntries(issues.map((issue) => [String(issue.path.at(-1)), issue.message]));
+}
+
+/** Edits a record that is stored only when its form is saved. */
+export function useDraftEditor<Draft, Valid>(
+  schema: z.ZodType<Valid>,
+  createDraft: () => Draft,
+): DraftEditor<Draft, Valid> {
+  const [store] = useState(() => createStore(() => createHistory(createDraft())));
+  const history = useStore(store);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const fields = useFieldGroup();
+  return {
+    value: history.present,
+    errors: isSubmitted ? getErrors(schema, history.present) : undefined,
+    isDirty: history.past.length > 0,
+    fields,
+    edit: (update, typingId) => {
+      store.setState((state) => commitEdit(state, update(getEditBase(state, typingId)), typingId));
+      return undefined;
+    },
+    revert: (typingId) => store.setState((state) => revertTyping(state, typingId)),
+    submit: () => {
+      setIsSubmitted(true);
+      if (fields.focusInvalidField()) return undefined;
+      return schema.safeParse(store.getState().present).data;
+    },
+  };
+}
