@@ -1,0 +1,5 @@
+import type { Equipment } from '../../src/domain/equipment';
+
+export function createSampleEquipment(_now: Date): Equipment[] {
+  return [];
+}

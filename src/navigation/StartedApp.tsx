@@ -1,0 +1,35 @@
+import { useEffect, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { KeypadHost } from '../components/keypad/KeypadHost';
+import { SaveFailureBanner } from '../components/SaveFailureBanner';
+import { ToastHost } from '../components/ToastHost';
+import { RenderErrorBoundary } from '../screens/recovery/RenderErrorBoundary';
+import { AppStoresContext } from '../store/AppContext';
+import type { AppStores } from '../store/startApp';
+import { RootNavigator } from './RootNavigator';
+
+export function StartedApp({ stores }: { stores: AppStores }): ReactElement {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => {
+      void stores.saveQueue.getState().flush();
+    });
+    return () => subscription.remove();
+  }, [stores]);
+
+  return (
+    <AppStoresContext value={stores}>
+      {/* Inside the stores, so that unsaved edits outlive a rendering error. */}
+      <RenderErrorBoundary>
+        <KeypadHost>
+          <Portal.Host>
+            <RootNavigator />
+          </Portal.Host>
+          <SaveFailureBanner />
+          <ToastHost />
+        </KeypadHost>
+      </RenderErrorBoundary>
+    </AppStoresContext>
+  );
+}

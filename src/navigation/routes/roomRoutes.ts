@@ -1,0 +1,11 @@
+import { RoomsScreen } from '../../screens/rooms/RoomsScreen';
+import { RoomScreen } from '../../screens/rooms/RoomScreen';
+import { SurfaceScreen } from '../../screens/rooms/SurfaceScreen';
+import { OpeningScreen } from '../../screens/rooms/OpeningScreen';
+
+export const roomRoutes = {
+  Rooms: RoomsScreen,
+  Room: RoomScreen,
+  Surface: SurfaceScreen,
+  Opening: OpeningScreen,
+};

@@ -1,0 +1,3 @@
+import { CompanyScreen } from '../../screens/settings/CompanyScreen';
+
+export const settingsRoutes = { Company: CompanyScreen };

@@ -1,0 +1,3 @@
+import { SizingScreen } from '../../screens/sizing/SizingScreen';
+
+export const sizingRoutes = { Sizing: SizingScreen };

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Column } from '../../components/Column';
+
+export function SetupScreen(): ReactElement {
+  return <Column />;
+}
