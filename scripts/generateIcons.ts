@@ -1,10 +1,10 @@
 /** Renders the app icons and splash images into `assets/icons`. Run: `npx tsx scripts/generateIcons.ts` */
-import { execSync } from 'node:child_process';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
 import { darkColors, lightColors } from '../src/theme/colors';
+import { findChromium } from './findChromium';
 
 const SIZE_PX = 1024;
 const outputDirectory = path.join(__dirname, '../assets/icons');
@@ -64,8 +64,7 @@ const drawings = {
 };
 
 async function generateIcons(): Promise<void> {
-  const executablePath = execSync('command -v chromium', { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage({ viewport: { width: SIZE_PX, height: SIZE_PX } });
     const viewBox = `${-SIZE_PX / 2} ${-SIZE_PX / 2} ${SIZE_PX} ${SIZE_PX}`;
