@@ -108,6 +108,13 @@ test("the splash screen has each theme's page color", () => {
   });
 });
 
+test("Android's own controls have each theme's action color", () => {
+  const { colors, colorsNight } = config._internal!.modResults.android;
+  const $ = { name: 'colorAccent' };
+  expect(colors.resources.color).toContainEqual({ $, _: lightColors.action });
+  expect(colorsNight.resources.color).toContainEqual({ $, _: darkColors.action });
+});
+
 test('every icon and splash image exists', () => {
   const { foregroundImage, monochromeImage } = config.android!.adaptiveIcon!;
   const splash = getPluginOptions('expo-splash-screen');
