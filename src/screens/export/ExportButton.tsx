@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Column } from '../../components/Column';
 
-export function ExportButton(_props: { onCompleteDraft: () => void }): ReactElement {
+export function ExportButton(_props: {
+  onCompleteDraft: () => void;
+  isCompact?: boolean;
+}): ReactElement {
   return <Column />;
 }

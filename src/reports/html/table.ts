@@ -1,0 +1,50 @@
+import { html, type Html, type HtmlContent } from './html';
+
+export interface TableColumn {
+  label: HtmlContent;
+  /** Aligns the column to the right and keeps each value on one line. */
+  isNumeric?: boolean;
+  widthPercent?: number;
+}
+
+export interface TableRow {
+  /** The first cell is the row's header. A `group` row has that cell only. */
+  cells: readonly HtmlContent[];
+  /** `part` is indented under the row that it details, and `group` titles the rows below it. */
+  kind?: 'part' | 'group' | 'total';
+}
+
+function renderColumnHeader({ label, isNumeric, widthPercent }: TableColumn): Html {
+  const style = widthPercent !== undefined && html` style="width:${widthPercent}%"`;
+  return html`<th scope="col" class="${isNumeric ? 'numeric' : ''}" ${style}>${label}</th>`;
+}
+
+function renderRow({ cells, kind }: TableRow, columns: readonly TableColumn[]): Html {
+  const [header, ...values] = cells;
+  const columnSpan = kind === 'group' ? columns.length : 1;
+  const valueCells = values.map((value, index) =>
+    columns[index + 1]?.isNumeric
+      ? html`<td class="numeric">${value}</td>`
+      : html`<td>${value}</td>`,
+  );
+  return html`<tr class="${kind}">
+    <th scope="row" colspan="${columnSpan}">${header}</th>
+    ${valueCells}
+  </tr>`;
+}
+
+/** Rows are never split between pages, and the table scrolls sideways on a narrow screen. */
+export function renderTable(columns: readonly TableColumn[], rows: readonly TableRow[]): Html {
+  return html`<div class="table-frame">
+    <table>
+      <thead>
+        <tr>
+          ${columns.map(renderColumnHeader)}
+        </tr>
+      </thead>
+      <tbody>
+        ${rows.map((row) => renderRow(row, columns))}
+      </tbody>
+    </table>
+  </div>`;
+}
