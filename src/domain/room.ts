@@ -19,6 +19,10 @@ export const adjacentSpaces = [
 ] as const;
 export type AdjacentSpace = (typeof adjacentSpaces)[number];
 
+export function isCrawlspace(space: AdjacentSpace | undefined): boolean {
+  return space === 'sealedCrawlspace' || space === 'ventedCrawlspace';
+}
+
 export const openingSchema = z.object({
   id: idSchema,
   /** A glazing type, or an envelope type of category `door`. */
@@ -44,6 +48,10 @@ export function getNetAreaFt2({ grossAreaFt2, openings }: SurfaceAreas): number 
   return openings.reduce((net, opening) => net - opening.areaFt2 * opening.count, grossAreaFt2);
 }
 
+export function hasNetArea(surface: SurfaceAreas): boolean {
+  return surface.openings.length === 0 || getNetAreaFt2(surface) > MIN_NET_AREA_FT2;
+}
+
 export const surfaceSchema = z
   .object({
     id: idSchema,
@@ -65,7 +73,7 @@ export const surfaceSchema = z
     isAssumed: z.boolean().optional(),
     openings: z.array(openingSchema),
   })
-  .refine((surface) => surface.openings.length === 0 || getNetAreaFt2(surface) > MIN_NET_AREA_FT2, {
+  .refine(hasNetArea, {
     message: OPENINGS_EXCEED_WALL_MESSAGE,
     path: ['grossAreaFt2'],
   });
@@ -87,4 +95,8 @@ export type Room = z.infer<typeof roomSchema>;
 
 export function getTotalFloorAreaFt2(rooms: readonly Pick<Room, 'floorAreaFt2'>[]): number {
   return rooms.reduce((total, room) => total + room.floorAreaFt2, 0);
+}
+
+export function countOpenings(openings: readonly Pick<Opening, 'count'>[]): number {
+  return openings.reduce((total, opening) => total + opening.count, 0);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { compassOrientations } from './orientation';
+import { compassOrientations, rotateOrientation, type CompassOrientation } from './orientation';
 import { createQuantitySchema, quantityRules } from './quantityRules';
 
 /** Sides of the room diagram, clockwise. `top` and `bottom` are `lengthFt` long. */
@@ -10,8 +10,12 @@ export type RoomSide = (typeof roomSides)[number];
 export const layoutParts = [...roomSides, 'above', 'below'] as const;
 export type LayoutPart = (typeof layoutParts)[number];
 
-export const sideExposures = ['inside', 'outside', 'garage'] as const;
+export const sideExposures = ['outside', 'garage', 'belowGrade', 'inside'] as const;
+export type SideExposure = (typeof sideExposures)[number];
+
 export const spacesAbove = ['conditioned', 'attic', 'roof'] as const;
+export type SpaceAbove = (typeof spacesAbove)[number];
+
 export const spacesBelow = [
   'conditioned',
   'slab',
@@ -21,6 +25,7 @@ export const spacesBelow = [
   'garage',
   'outdoors',
 ] as const;
+export type SpaceBelow = (typeof spacesBelow)[number];
 
 const sideSchema = z.object({
   exposure: z.enum(sideExposures),
@@ -38,3 +43,34 @@ export const roomLayoutSchema = z.object({
   below: z.enum(spacesBelow),
 });
 export type RoomLayout = z.infer<typeof roomLayoutSchema>;
+
+const COMPASS_STEPS_PER_SIDE = 2;
+
+export function isRoomSide(part: LayoutPart | undefined): part is RoomSide {
+  return roomSides.some((side) => side === part);
+}
+
+export function runsAlongLength(side: RoomSide): boolean {
+  return side === 'top' || side === 'bottom';
+}
+
+export function getSideLengthFt(layout: RoomLayout, side: RoomSide): number {
+  return runsAlongLength(side) ? layout.lengthFt : layout.widthFt;
+}
+
+/** 0 for an inside wall. An entered length is limited to the side, which may have shrunk since. */
+export function getExposedLengthFt(layout: RoomLayout, side: RoomSide): number {
+  const { exposure, exposedLengthFt = Infinity } = layout.sides[side];
+  return exposure === 'inside' ? 0 : Math.min(exposedLengthFt, getSideLengthFt(layout, side));
+}
+
+export function getSideOrientation(layout: RoomLayout, side: RoomSide): CompassOrientation {
+  return rotateOrientation(layout.topOrientation, COMPASS_STEPS_PER_SIDE * roomSides.indexOf(side));
+}
+
+/** A slab loses heat along the sides that face outdoors or a garage. */
+export function getSlabEdgeFt(layout: RoomLayout): number {
+  return roomSides
+    .filter((side) => layout.sides[side].exposure !== 'belowGrade')
+    .reduce((edgeFt, side) => edgeFt + getExposedLengthFt(layout, side), 0);
+}
