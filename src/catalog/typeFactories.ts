@@ -1,11 +1,13 @@
+import { envelopeFamilyLabels } from '../domain/envelopeLabels';
 import {
   type EnvelopeFamily,
   type EnvelopeType,
+  type EnvelopeTypeDraft,
   isBasementWallFamily,
   type RoofFinish,
   usesRoofFinish,
 } from '../domain/envelopeType';
-import type { GlazingType } from '../domain/glazingType';
+import type { GlazingType, GlazingTypeDraft } from '../domain/glazingType';
 import type { AdjacentSpace } from '../domain/room';
 import { defaultRoofFinish, getCltdGroup } from './cltdAssignment';
 import { type Construction, findConstruction } from './constructions';
@@ -34,9 +36,9 @@ export function getSlabNominalUFactor(fFactor: number): number {
 }
 
 /** Call after a change to `family`, `uFactor` or `roofFinish`. */
-export function refreshCltdGroup(type: EnvelopeType): EnvelopeType {
+export function refreshCltdGroup<T extends EnvelopeTypeDraft>(type: T): T {
   const { family, uFactor, roofFinish } = type;
-  if (type.isCltdGroupOverridden || family === undefined) return type;
+  if (type.isCltdGroupOverridden || family === undefined || uFactor === undefined) return type;
   return { ...type, cltdGroup: getCltdGroup({ family, uFactor, roofFinish }) };
 }
 
@@ -74,10 +76,22 @@ export function createGlazingType(id: string, construction: Construction): Glazi
   };
 }
 
-/** A blank name, or the default name of the previous construction, follows the new one. */
-function selectName(type: EnvelopeType | GlazingType, construction: Construction): string {
-  const isDefaultName = type.name === findConstruction(type.constructionNo)?.name;
-  return isDefaultName || type.name.trim() === '' ? construction.name : type.name;
+/** Returns the name of the construction, or a generic one for a custom type. */
+function suggestName(type: EnvelopeTypeDraft | GlazingTypeDraft): string | undefined {
+  const construction = findConstruction(type.constructionNo);
+  if (construction) return construction.name;
+  if ('kind' in type) return `Custom ${type.kind}`;
+  return type.family && envelopeFamilyLabels[type.family];
+}
+
+/** A blank name, or the suggested name of `previous`, gives way to the suggested name of `next`. */
+export function selectName<T extends EnvelopeTypeDraft | GlazingTypeDraft>(
+  previous: T,
+  next: T,
+): string {
+  const name = previous.name ?? '';
+  const isOwnName = name.trim() !== '' && name !== suggestName(previous);
+  return isOwnName ? name : (suggestName(next) ?? name);
 }
 
 /** A material that the user has not changed follows the covering of the new construction. */
@@ -98,13 +112,11 @@ function updateRoofMaterial(
  * the roof finish are kept, and so is an overridden cooling group while the family stays the same.
  */
 export function applyEnvelopeConstruction(
-  type: EnvelopeType,
+  type: EnvelopeTypeDraft,
   construction: Construction,
 ): EnvelopeType {
-  const next = {
-    ...createEnvelopeType(type.id, construction),
-    name: selectName(type, construction),
-  };
+  const next = createEnvelopeType(type.id, construction);
+  next.name = selectName(type, next);
   if (type.roofFinish && next.roofFinish) {
     const previous = findConstruction(type.constructionNo);
     next.roofFinish = updateRoofMaterial(type.roofFinish, previous, construction);
@@ -120,14 +132,15 @@ export function applyEnvelopeConstruction(
  * all shading are kept.
  */
 export function applyGlazingConstruction(
-  type: GlazingType,
+  type: GlazingTypeDraft,
   construction: Construction,
 ): GlazingType {
   const { glassClass, isAssumed, ...keptFields } = type;
+  const next = createGlazingType(type.id, construction);
   return {
     ...keptFields,
-    ...createGlazingType(type.id, construction),
-    name: selectName(type, construction),
+    ...next,
+    name: selectName(type, next),
     intShade: type.intShade,
     extShade: type.extShade,
   };

@@ -106,3 +106,6 @@ export const envelopeTypeSchema = z.object({
   isAssumed: z.boolean().optional(),
 });
 export type EnvelopeType = z.infer<typeof envelopeTypeSchema>;
+
+/** A type as its form holds it, which may lack a name and a U-factor until it is saved. */
+export type EnvelopeTypeDraft = Partial<EnvelopeType> & Pick<EnvelopeType, 'id' | 'category'>;

@@ -56,3 +56,7 @@ export const glazingTypeSchema = z.object({
   isAssumed: z.boolean().optional(),
 });
 export type GlazingType = z.infer<typeof glazingTypeSchema>;
+
+/** A type as its form holds it, which may lack a name, U-factor and SHGC until it is saved. */
+export type GlazingTypeDraft = Partial<GlazingType> &
+  Pick<GlazingType, 'id' | 'kind' | 'intShade' | 'extShade'>;

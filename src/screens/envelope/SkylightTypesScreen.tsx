@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Column } from '../../components/Column';
+import { GlazingTypesPage } from './GlazingTypesPage';
 
 export function SkylightTypesScreen(): ReactElement {
-  return <Column />;
+  return <GlazingTypesPage kind="skylight" />;
 }

@@ -1,0 +1,70 @@
+import type { EnvelopeFamily, EnvelopeType } from '../domain/envelopeType';
+import type { Project } from '../domain/project';
+import { quantityRules } from '../domain/quantityRules';
+import { findRecord, upsertRecord } from '../domain/records';
+import type { Room, Surface } from '../domain/room';
+import type { RoomLayout } from '../domain/roomLayout';
+import { roundToDecimals, sumValues } from '../units/rounding';
+import { getSurfaceDefaults } from './typeFactories';
+
+const spacesBelowByFamily: Partial<Record<EnvelopeFamily, RoomLayout['below']>> = {
+  slab: 'slab',
+  basementFloor: 'basementFloor',
+  floorOverVentedCrawlspace: 'ventedCrawlspace',
+  floorOverSealedCrawlspace: 'sealedCrawlspace',
+  floorOverGarage: 'garage',
+  floorOverOutdoors: 'outdoors',
+};
+
+/**
+ * Takes the length of the room's walls, in proportion to the floor's share of the room. That
+ * share also discounts the upper stories of a room that stands for a whole house.
+ */
+function estimateExposedPerimeterFt(project: Project, room: Room, floor: Surface): number {
+  const walls = room.surfaces.filter((surface) => {
+    const type = findRecord(project.envelopeTypes, surface.envelopeTypeId);
+    return type?.category === 'wall' && type.family !== 'kneeWall';
+  });
+  const wallLengthFt = sumValues(walls.map((wall) => wall.grossAreaFt2)) / room.ceilingHeightFt;
+  const floorShare = Math.min(1, floor.grossAreaFt2 / room.floorAreaFt2);
+  return Math.min(quantityRules.perimeter.max, roundToDecimals(wallLengthFt * floorShare, 1));
+}
+
+function updateFloor(project: Project, room: Room, floor: Surface, type: EnvelopeType): Surface {
+  const { adjacentSpace, asksForExposedPerimeter } = getSurfaceDefaults(type);
+  const isCrawlspace = adjacentSpace === 'ventedCrawlspace' || adjacentSpace === 'sealedCrawlspace';
+  const updatedFloor: Surface = {
+    ...floor,
+    adjacentSpace,
+    crawlspaceWallUFactor: isCrawlspace ? floor.crawlspaceWallUFactor : undefined,
+    exposedPerimeterFt: undefined,
+  };
+  if (!asksForExposedPerimeter) return updatedFloor;
+  const exposedPerimeterFt = estimateExposedPerimeterFt(project, room, floor);
+  return { ...updatedFloor, exposedPerimeterFt, isAssumed: true };
+}
+
+function updateRoomFloors(project: Project, room: Room, type: EnvelopeType): Room {
+  const floors = room.surfaces.filter((surface) => surface.envelopeTypeId === type.id);
+  if (floors.length === 0) return room;
+  const surfaces = room.surfaces.map((surface) =>
+    floors.includes(surface) ? updateFloor(project, room, surface, type) : surface,
+  );
+  const below = type.family && spacesBelowByFamily[type.family];
+  const isLayoutFloor = floors.some((floor) => floor.layoutPart === 'below');
+  return room.layout && below && isLayoutFloor
+    ? { ...room, surfaces, layout: { ...room.layout, below } }
+    : { ...room, surfaces };
+}
+
+/**
+ * Inserts or replaces `type`. The family of a floor says what is below it, so the floor's surfaces
+ * follow a change of family. A wall's surfaces keep their adjacent space and depth below grade,
+ * which do not depend on what the wall is made of.
+ */
+export function storeEnvelopeType(project: Project, type: EnvelopeType): Project {
+  const previous = findRecord(project.envelopeTypes, type.id);
+  const updated = { ...project, envelopeTypes: upsertRecord(project.envelopeTypes, type) };
+  if (type.category !== 'floor' || !previous || previous.family === type.family) return updated;
+  return { ...updated, rooms: project.rooms.map((room) => updateRoomFloors(project, room, type)) };
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Chip } from '../../components/Chip';
+import { Column } from '../../components/Column';
+import { Icon, type IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/Row';
+import { Touchable } from '../../components/Touchable';
+import type { EnvelopeType } from '../../domain/envelopeType';
+import type { GlazingType } from '../../domain/glazingType';
+import { useUnitSystem } from '../../store/AppContext';
+import { BORDER_WIDTH, radii, spacing } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/ThemeProvider';
+import { useLayout } from '../../theme/useLayout';
+import { ThermalFigureColumn } from './ThermalFigureColumn';
+import { describeType, formatThermalFigures } from './typeText';
+
+interface TypeRowProps {
+  type: EnvelopeType | GlazingType;
+  icon: IconName;
+  usage: string;
+  /** The rows of a group draw one card between them. */
+  isFirst: boolean;
+  isLast: boolean;
+  onOpen: () => void;
+  onConfirm: () => void;
+}
+
+export function TypeRow({
+  type,
+  icon,
+  usage,
+  isFirst,
+  isLast,
+  onOpen,
+  onConfirm,
+}: TypeRowProps): ReactElement {
+  const styles = useStyles();
+  const { isTablet } = useLayout();
+  const unitSystem = useUnitSystem();
+  const figures = formatThermalFigures(type, unitSystem);
+  const description = describeType(type, unitSystem);
+  const spokenParts = [type.name, type.isAssumed && 'assumed', description, ...figures, usage];
+  return (
+    <Column style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
+      <Touchable label={spokenParts.filter(Boolean).join(', ')} onPress={onOpen} style={styles.row}>
+        {isTablet && <IconTile icon={icon} />}
+        <Column fills>
+          <AppText variant="rowTitle" numberOfLines={3}>
+            {type.name}
+          </AppText>
+          <AppText variant="secondary">{description}</AppText>
+          <AppText variant="secondary" numberOfLines={1}>
+            {usage}
+          </AppText>
+        </Column>
+        <ThermalFigureColumn lines={figures} />
+        <Icon name="chevron-right" color="secondaryText" />
+      </Touchable>
+      {type.isAssumed && (
+        <Row wraps justify="space-between" style={styles.assumption}>
+          <Badge label="Assumed" tone="warning" />
+          <Chip
+            label="Confirm"
+            spokenLabel={`Confirm ${type.name}`}
+            icon="check"
+            onPress={onConfirm}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: BORDER_WIDTH,
+    borderRightWidth: BORDER_WIDTH,
+    borderBottomWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  first: {
+    borderTopWidth: BORDER_WIDTH,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  last: {
+    borderBottomWidth: BORDER_WIDTH,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  assumption: { paddingBottom: spacing.md },
+}));
