@@ -1,21 +1,17 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import Papa from 'papaparse';
+import { z } from 'zod';
 
 import { loadTablesSchema, type LoadTables } from '../../src/catalog/loadTablesSchema';
+import { readSourceTable } from './readSourceTable';
 
 /** A CSV row. A cell holds a key, a number, or a series of numbers separated by spaces. */
 type Row = Record<string, string | undefined>;
 
-const SOURCE_DIRECTORY = path.join(__dirname, 'sources', 'load-tables');
 const HOURS = [8, 9, 10, 11, 12, 13, 14, 15, 16, 17, 18, 19];
 const HOURS_PER_SHADE_LINE_PERIOD = 3;
 const DUCT_FLOOR_AREAS_FT2 = [1000, 1500, 2000, 2500, 3000];
 
 function readRows(name: string): Row[] {
-  const text = readFileSync(path.join(SOURCE_DIRECTORY, `${name}.csv`), 'utf8');
-  return Papa.parse<Row>(text, { header: true, comments: '#', skipEmptyLines: true }).data;
+  return readSourceTable(`load-tables/${name}.csv`, z.record(z.string(), z.string()));
 }
 
 function parseSeries(cell: string | undefined): number[] {

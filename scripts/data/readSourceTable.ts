@@ -11,10 +11,14 @@ export function createKeyCell<Key extends string>(table: Record<Key, unknown>): 
   return z.enum(Object.keys(table) as Key[]);
 }
 
-/** Reads a CSV file with a header row. An empty cell is absent from the row that is validated. */
+/**
+ * Reads a CSV file with a header row, skipping lines that start with `#`. An empty cell is absent
+ * from the row that is validated.
+ */
 export function readCsvTable<Row>(filePath: string, rowSchema: z.ZodType<Row>): Row[] {
   const { data, errors } = Papa.parse(readFileSync(filePath, 'utf8'), {
     header: true,
+    comments: '#',
     skipEmptyLines: true,
     transform: (cell) => (cell === '' ? undefined : cell),
   });

@@ -35,6 +35,33 @@ interface ShadeLines {
   hourly: number[];
 }
 
+/** What holds for one pane all day. The peaks are solar factors in Btuh/ft². */
+interface ExposedGlass {
+  sunlitPeak: number;
+  shadedPeak: number;
+  /** The fraction of direct sun that passes a solar screen or trees. */
+  sunlitFactor: number;
+  /** The gain of this glass and its shades, relative to the reference glass. */
+  transmittance: number;
+  overhangDepthFt: number;
+  overhangHeightFt: number;
+  heightFt: number;
+}
+
+/** The cooling load factors (CLF) and `shadeLine` are those of one hour, or of the whole day. */
+function getMultiplier(
+  glass: ExposedGlass,
+  sunlitClf: number,
+  shadedClf: number,
+  shadeLine: number,
+): number {
+  const shadowFt = shadeLine * glass.overhangDepthFt - glass.overhangHeightFt;
+  const sunlitFraction = 1 - clamp(shadowFt / glass.heightFt, 0, 1);
+  const shadedGain = glass.shadedPeak * shadedClf;
+  const directGain = Math.max(0, glass.sunlitPeak * sunlitClf - shadedGain);
+  return (shadedGain + directGain * sunlitFraction * glass.sunlitFactor) * glass.transmittance;
+}
+
 function getInternalShadeFactor(type: GlazingType): number {
   if (type.intShade === 'none') return 1;
   const glassClass = type.glassClass ?? estimateGlassClass(type.uFactor, type.shgc);
@@ -75,8 +102,6 @@ export function calculateSolarMultipliers(
   const latitudeDeg = Math.abs(lat);
 
   const { latitudesDeg, byExposure } = peakSolarFactors;
-  const sunlitPeak = interpolate(latitudesDeg, byExposure[exposure], latitudeDeg);
-  const shadedPeak = interpolate(latitudesDeg, byExposure.shade, latitudeDeg);
   const interior = type.intShade === 'none' ? 'bare' : 'shaded';
   const sunlitClfs = coolingLoadFactors[exposure][interior];
   const shadedClfs = coolingLoadFactors.N[interior];
@@ -84,23 +109,27 @@ export function calculateSolarMultipliers(
   const externalShade =
     type.extShade === 'screen' ? (type.screenType ?? 'insectOutdoor') : type.extShade;
   const { solarFactor, sunlitFactor } = externalShades[externalShade];
-  const transmittance = (type.shgc / REFERENCE_SHGC) * getInternalShadeFactor(type) * solarFactor;
 
   const shadeLines = getShadeLines(type, exposure, latitudeDeg);
-  const { overhangDepthFt = 0, overhangHeightFt = 0 } = type;
-  const heightFt = openingHeightFt ?? type.windowHeightFt ?? DEFAULT_WINDOW_HEIGHT_FT;
-
-  function getMultiplier(sunlitClf: number, shadedClf: number, shadeLine: number): number {
-    const shadedFraction = clamp((shadeLine * overhangDepthFt - overhangHeightFt) / heightFt, 0, 1);
-    const shadedGain = shadedPeak * shadedClf;
-    const directGain = Math.max(0, sunlitPeak * sunlitClf - shadedGain);
-    return (shadedGain + directGain * (1 - shadedFraction) * sunlitFactor) * transmittance;
-  }
+  const glass: ExposedGlass = {
+    sunlitPeak: interpolate(latitudesDeg, byExposure[exposure], latitudeDeg),
+    shadedPeak: interpolate(latitudesDeg, byExposure.shade, latitudeDeg),
+    sunlitFactor,
+    transmittance: (type.shgc / REFERENCE_SHGC) * getInternalShadeFactor(type) * solarFactor,
+    overhangDepthFt: type.overhangDepthFt ?? 0,
+    overhangHeightFt: type.overhangHeightFt ?? 0,
+    heightFt: openingHeightFt ?? type.windowHeightFt ?? DEFAULT_WINDOW_HEIGHT_FT,
+  };
 
   return {
-    average: getMultiplier(sunlitClfs.average, shadedClfs.average, shadeLines?.daily ?? 0),
+    average: getMultiplier(glass, sunlitClfs.average, shadedClfs.average, shadeLines?.daily ?? 0),
     hourly: sunlitClfs.hourly.map((sunlitClf, index) =>
-      getMultiplier(sunlitClf, getRow(shadedClfs.hourly, index), shadeLines?.hourly[index] ?? 0),
+      getMultiplier(
+        glass,
+        sunlitClf,
+        getRow(shadedClfs.hourly, index),
+        shadeLines?.hourly[index] ?? 0,
+      ),
     ),
   };
 }
