@@ -5,7 +5,7 @@ import type { LineItem } from './lineItem';
 import type { LoadInput } from './loadInput';
 
 /** Btuh per CFM·°F of supply air at sea level. */
-const SUPPLY_AIR_FACTOR = 1.08;
+export const SUPPLY_AIR_FACTOR = 1.08;
 /** Suits a furnace. */
 export const DEFAULT_HEATING_SUPPLY_DELTA_F = 50;
 

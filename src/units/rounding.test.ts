@@ -41,3 +41,11 @@ describe('roundPreservingSum', () => {
     );
   });
 });
+
+test('roundPreservingSum reaches a total that was rounded the other way', () => {
+  expect(roundPreservingSum([1.1, 0, 2.2], 4)).toEqual([1, 0, 3]);
+});
+
+test('roundPreservingSum adds floating-point error to the largest value, never to a zero', () => {
+  expect(roundPreservingSum([0, 1e15, 2], 1e15 + 4)).toEqual([0, 1e15 + 2, 2]);
+});

@@ -23,13 +23,22 @@ export function roundPreservingSum(
   values: readonly number[],
   total = roundToDecimals(sumValues(values), 0),
 ): number[] {
-  const shortfall = Math.max(0, total - sumValues(values.map(Math.floor)));
+  const shortfall = total - sumValues(values.map(Math.floor));
   const roundedUpIndexes = new Set(
     values
       .map((value, index) => ({ index, remainder: value - Math.floor(value) }))
+      .filter(({ remainder }) => remainder > 0)
       .sort((first, second) => second.remainder - first.remainder || first.index - second.index)
-      .slice(0, shortfall)
+      .slice(0, Math.max(0, shortfall))
       .map(({ index }) => index),
   );
-  return values.map((value, index) => Math.floor(value) + (roundedUpIndexes.has(index) ? 1 : 0));
+  const rounded = values.map(
+    (value, index) => Math.floor(value) + (roundedUpIndexes.has(index) ? 1 : 0),
+  );
+
+  // Above about 1e14, floating-point error exceeds 1. The largest value absorbs it.
+  const magnitudes = values.map(Math.abs);
+  const largestIndex = magnitudes.indexOf(Math.max(...magnitudes));
+  const residual = shortfall - roundedUpIndexes.size;
+  return rounded.map((value, index) => (index === largestIndex ? value + residual : value));
 }
