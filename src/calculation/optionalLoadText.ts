@@ -1,0 +1,27 @@
+import { formatQuantity } from '../units/formatQuantity';
+import type { UnitSystem } from '../units/quantityKinds';
+import type { CalculatedProject } from './calculateProject';
+import { describeLoadEffect } from './draftReasonText';
+import { calculateAltitudeEffect, calculateGlassPeakEffect } from './optionalLoads';
+
+/** States what the altitude correction does to the loads, whether or not it is applied. */
+export function describeAltitudeOption(
+  { input, loads, conditions }: CalculatedProject,
+  unitSystem: UnitSystem,
+): string {
+  const elevation = formatQuantity(conditions.elevationFt, 'elevation', unitSystem);
+  const effect = calculateAltitudeEffect(input, loads, conditions.elevationFt);
+  return `At ${elevation}, the correction ${describeLoadEffect(effect, unitSystem)}.`;
+}
+
+/** States what the glass peak does to the loads, whether or not it is included. */
+export function describeGlassPeakOption(
+  { input, loads }: CalculatedProject,
+  unitSystem: UnitSystem,
+): string {
+  const { excursionBtuh } = loads.glassCurve;
+  if (excursionBtuh === 0) return 'The daily average covers the sunniest hour, so it adds nothing.';
+  const excursion = formatQuantity(excursionBtuh, 'heatFlow', unitSystem);
+  const effect = describeLoadEffect(calculateGlassPeakEffect(input, loads), unitSystem);
+  return `The sunniest hour is ${excursion} beyond what the daily average covers. Including it ${effect}.`;
+}

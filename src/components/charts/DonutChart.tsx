@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { createDonutArcs, type DonutSlice } from '../../charts/donut';
+import { useTheme } from '../../theme/ThemeProvider';
+import type { QuantityParts } from '../../units/formatQuantity';
+import { AppText } from '../AppText';
+import { Column } from '../Column';
+import { Row } from '../Row';
+import { LegendItem } from './LegendItem';
+
+const MIN_LEGEND_WIDTH = 160;
+const THICKNESS_FRACTION = 0.17;
+const SLICE_GAP = 3;
+/** Below this size, the total needs smaller type to fit inside the ring. */
+const MIN_LARGE_SIZE = 170;
+
+interface DonutChartProps {
+  /** Names the chart for screen readers. */
+  label: string;
+  slices: readonly DonutSlice[];
+  total: QuantityParts;
+  size: number;
+}
+
+/** A ring with its total inside. The legend is its text equivalent, and wraps under it. */
+export function DonutChart({ label, slices, total, size }: DonutChartProps): ReactElement {
+  const { colors, fontScale } = useTheme();
+  const thickness = Math.round(size * THICKNESS_FRACTION);
+  const arcs = createDonutArcs(slices, { size, thickness, gap: SLICE_GAP });
+  return (
+    <Row wraps gap="lg" justify="center">
+      <View accessible role="img" aria-label={`${label}: ${total.number} ${total.unit}`}>
+        <Svg width={size} height={size}>
+          {arcs.map((arc) => (
+            <Path key={arc.key} d={arc.path} fill={colors.series[arc.key]} />
+          ))}
+        </Svg>
+        <View style={[StyleSheet.absoluteFill, styles.center]}>
+          <AppText
+            variant={size < MIN_LARGE_SIZE ? 'rowTitle' : 'figure'}
+            weight="heavy"
+            color="title"
+            maxScale={1.1}
+            isTabular
+          >
+            {total.number}
+          </AppText>
+          <AppText variant="secondary" maxScale={1.3}>
+            {total.unit}
+          </AppText>
+        </View>
+      </View>
+      <Column gap="sm" style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
+        {slices.map((slice) => (
+          <LegendItem
+            key={slice.key}
+            color={colors.series[slice.key]}
+            label={slice.label}
+            value={slice.percentText}
+          />
+        ))}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { alignItems: 'center', justifyContent: 'center' },
+  legend: { flexGrow: 1, flexShrink: 1 },
+});

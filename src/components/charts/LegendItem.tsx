@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../AppText';
+import { Row } from '../Row';
+import { Swatch } from './Swatch';
+
+interface LegendItemProps {
+  color: string;
+  label: string;
+  value: string;
+}
+
+export function LegendItem({ color, label, value }: LegendItemProps): ReactElement {
+  return (
+    <Row accessible role="group" aria-label={`${label}: ${value}`}>
+      <Swatch color={color} />
+      <AppText variant="secondary" color="text" style={styles.label}>
+        {label}
+      </AppText>
+      <AppText variant="label" weight="bold" isTabular>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flex: 1 } });

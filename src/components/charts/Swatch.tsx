@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export function Swatch({ color }: { color: string }): ReactElement {
+  return <View style={[styles.swatch, { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({ swatch: { width: 10, height: 10, borderRadius: 3 } });

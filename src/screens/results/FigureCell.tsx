@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Figure } from '../../components/Figure';
+import { Touchable } from '../../components/Touchable';
+import { figureColumns, type FigureColumn } from '../../reports/figureColumns';
+import { useUnitSystem } from '../../store/AppContext';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
+import { createStylesHook, useTheme } from '../../theme/ThemeProvider';
+import { getUnitLabel } from '../../units/conversions';
+import { formatNumber } from '../../units/formatQuantity';
+
+const MIN_TILE_WIDTH = 88;
+
+interface FigureCellProps {
+  rowName: string;
+  column: FigureColumn;
+  /** A whole number in the display unit. Absent where the column does not apply to the row. */
+  value: number | undefined;
+  /** A `tile` carries its own label and unit; the others stand under a `FigureHeader`. */
+  variant: 'cell' | 'part' | 'total' | 'tile';
+  onPress: () => void;
+}
+
+const cellWeights = { cell: 'semibold', part: 'medium', total: 'heavy' } as const;
+
+/** One figure of a result table, which opens its arithmetic. */
+export function FigureCell({
+  rowName,
+  column,
+  value,
+  variant,
+  onPress,
+}: FigureCellProps): ReactElement | null {
+  const styles = useStyles();
+  const { fontScale } = useTheme();
+  const { label, shortLabel, kind, color } = figureColumns[column];
+  const unit = getUnitLabel(kind, useUnitSystem());
+  if (value === undefined) return variant === 'tile' ? null : <View style={styles.cell} />;
+
+  const number = formatNumber(value, 0);
+  return (
+    <Touchable
+      label={`${rowName}, ${label.toLowerCase()}: ${number} ${unit}`}
+      accessibilityHint="Shows the arithmetic"
+      onPress={onPress}
+      style={
+        variant === 'tile' ? [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }] : styles.cell
+      }
+    >
+      {variant === 'tile' ? (
+        <>
+          <AppText variant="caption" color={color} maxScale={1.8}>
+            {shortLabel}
+          </AppText>
+          <Figure {...{ number, unit }} variant="rowTitle" unitColor="secondaryText" />
+        </>
+      ) : (
+        <AppText
+          variant="bodySmall"
+          weight={cellWeights[variant]}
+          color={value === 0 ? 'secondaryText' : 'text'}
+          isTabular
+        >
+          {number}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  cell: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  tile: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: spacing.sm,
+    borderRadius: radii.inset,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Column';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import type { FigureColumn } from '../../reports/figureColumns';
+import { BORDER_WIDTH, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/ThemeProvider';
+import { FigureCell } from './FigureCell';
+
+/** The width of a table's first column, in widths of a figure column. */
+export const NAME_COLUMN_FLEX = 1.7;
+
+interface FigureRowProps<Key extends FigureColumn> {
+  name: string;
+  detail?: string;
+  columns: readonly Key[];
+  values: Partial<Record<Key, number>>;
+  variant?: 'cell' | 'part' | 'total';
+  /** Puts the figures under the name as labeled tiles, where columns would not fit. */
+  isStacked: boolean;
+  /** Makes the name a control that shows and hides the parts of the row. */
+  expansion?: { isExpanded: boolean; onToggle: () => void };
+  onPressFigure: (column: Key) => void;
+}
+
+const nameWeights = { cell: 'bold', part: 'medium', total: 'heavy' } as const;
+
+export function FigureRow<Key extends FigureColumn>({
+  name,
+  detail,
+  columns,
+  values,
+  variant = 'cell',
+  isStacked,
+  expansion,
+  onPressFigure,
+}: FigureRowProps<Key>): ReactElement {
+  const styles = useStyles();
+  const nameStyle = isStacked ? styles.stackedName : styles.name;
+  const nameText = (
+    <Column style={[styles.nameText, variant === 'part' && !isStacked && styles.indented]}>
+      <AppText variant="bodySmall" weight={nameWeights[variant]} numberOfLines={2}>
+        {name}
+      </AppText>
+      {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+    </Column>
+  );
+  return (
+    <View style={[styles.row, isStacked && styles.stackedRow, variant === 'total' && styles.total]}>
+      {expansion ? (
+        <Touchable
+          label={`Parts of ${name}`}
+          aria-expanded={expansion.isExpanded}
+          onPress={expansion.onToggle}
+          style={[nameStyle, styles.toggle]}
+        >
+          {nameText}
+          <Icon name={expansion.isExpanded ? 'chevron-up' : 'chevron-down'} color="action" />
+        </Touchable>
+      ) : (
+        <View style={nameStyle}>{nameText}</View>
+      )}
+      {columns.map((column) => (
+        <FigureCell
+          key={column}
+          rowName={name}
+          column={column}
+          value={values[column]}
+          variant={isStacked ? 'tile' : variant}
+          onPress={() => onPressFigure(column)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.divider },
+  stackedRow: { flexWrap: 'wrap', gap: 6, paddingVertical: spacing.md },
+  total: { borderTopWidth: BORDER_WIDTH, borderTopColor: colors.cardBorder },
+  name: { flex: NAME_COLUMN_FLEX, flexDirection: 'row', alignItems: 'center' },
+  stackedName: { width: '100%', flexDirection: 'row', alignItems: 'center' },
+  toggle: { minHeight: TOUCH_TARGET_SIZE },
+  nameText: { flexShrink: 1, paddingVertical: spacing.xs },
+  indented: { paddingLeft: spacing.lg },
+}));

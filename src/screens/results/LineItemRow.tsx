@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Column';
+import { Row } from '../../components/Row';
+import type { LineItemText } from '../../reports/lineItemText';
+import { spacing } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/ThemeProvider';
+
+interface LineItemRowProps {
+  item: LineItemText;
+  /** Set where sensible and latent items share a list. */
+  marksLatent: boolean;
+}
+
+export function LineItemRow({ item, marksLatent }: LineItemRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column accessible style={styles.row}>
+      <Row wraps align="baseline" style={styles.title}>
+        <AppText variant="bodySmall" weight="bold" style={styles.text}>
+          {marksLatent && item.load === 'latent' ? `${item.label}, latent` : item.label}
+        </AppText>
+        {item.location ? (
+          <AppText variant="secondary" style={styles.text}>
+            {item.location}
+          </AppText>
+        ) : null}
+      </Row>
+      <AppText weight="semibold" color={item.load === 'heating' ? 'heatingText' : 'coolingText'}>
+        {item.arithmetic}
+      </AppText>
+      {item.formula ? <AppText variant="secondary">{item.formula}</AppText> : null}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { gap: 2, paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
+  title: { rowGap: 0 },
+  text: { flexShrink: 1 },
+}));
