@@ -45,7 +45,8 @@ const modelPatterns: readonly RegExp[] = [
   /^LMU(\d\d)\d?[CH]/, // LMU24CHV
 ];
 
-const nominalSizesMbh = [6, 9, 12, 15, 18, 24, 30, 36, 42, 48, 60];
+/** The cooling sizes in which residential units are sold, in thousands of Btuh. */
+export const nominalSizesMbh = [6, 9, 12, 15, 18, 24, 30, 36, 42, 48, 60];
 
 /** Returns the nominal cooling capacity that `model` encodes, or undefined for an unknown pattern. */
 export function findNominalCapacityBtuh(model: string): number | undefined {

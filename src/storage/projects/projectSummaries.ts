@@ -9,6 +9,7 @@ import {
   createWhereClause,
   queryNumber,
   type Page,
+  type SqlFragment,
 } from '../database/queries';
 
 const projectTotalsSchema = z.union([
@@ -43,7 +44,14 @@ export interface ProjectQuery extends Page {
   /** Each word must occur in the name, client, site or city name, ignoring case and accents. */
   search?: string;
   sort: ProjectSort;
+  /** Leaves out the projects whose sizing plan has no option. */
+  requiresEquipmentOptions?: boolean;
 }
+
+const hasEquipmentOptionsCondition: SqlFragment = {
+  sql: `iif(json_valid(otherFields), json_array_length(otherFields, '$.sizing.options'), 0) > 0`,
+  parameters: [],
+};
 
 const orderBySort: Record<ProjectSort, string> = {
   recent: 'updatedAt DESC, id',
@@ -68,9 +76,12 @@ function decodeSummary(row: SqlRow): ProjectSummary {
 
 export async function listProjectSummaries(
   database: SqlDatabase,
-  { search, sort, limit, offset }: ProjectQuery,
+  { search, sort, requiresEquipmentOptions, limit, offset }: ProjectQuery,
 ): Promise<ProjectSummary[]> {
-  const where = createWhereClause(createSearchConditions(search));
+  const where = createWhereClause([
+    ...createSearchConditions(search),
+    ...(requiresEquipmentOptions ? [hasEquipmentOptionsCondition] : []),
+  ]);
   const rows = await database.query(
     `SELECT id, name, client, cityId, mode, roomCount, updatedAt,
        iif(json_valid(totals), totals, NULL) AS totals,
