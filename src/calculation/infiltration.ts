@@ -62,7 +62,7 @@ function getBuildingType({ isAttached, storyCount = 1 }: HouseInput): BuildingTy
   return storyCount >= 2 ? 'detachedMultiStory' : 'detachedOneStory';
 }
 
-function lookUpAch(
+export function lookUpAch(
   tightness: Tightness,
   house: HouseInput,
   floorAreaFt2: number,
