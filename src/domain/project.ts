@@ -9,6 +9,7 @@ import {
 } from './commonSchemas';
 import { envelopeTypeSchema } from './envelopeType';
 import { glazingTypeSchema } from './glazingType';
+import type { OptionLabel } from './optionLabel';
 import { compassOrientations } from './orientation';
 import { createQuantitySchema, quantityRules } from './quantityRules';
 import { roomSchema } from './room';
@@ -19,6 +20,11 @@ import { typicalHouseSchema } from './typicalHouse';
 
 export const calculationModes = ['block', 'room'] as const;
 export type CalculationMode = (typeof calculationModes)[number];
+
+export const calculationModeLabels: Record<CalculationMode, OptionLabel> = {
+  block: { label: 'Whole house', help: 'One block load. Any rooms are added together.' },
+  room: { label: 'Room by room', help: 'The load and airflow of each room, and their total.' },
+};
 
 /** Parts of the envelope that a complete house has, unless the user confirms their absence. */
 export const envelopeParts = ['walls', 'ceilingOrRoof', 'floor'] as const;

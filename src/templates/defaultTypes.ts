@@ -1,7 +1,12 @@
 import { findCity } from '../catalog/cities';
 import { type Construction, getConstruction } from '../catalog/constructions';
 import { type EraConstructionNumbers, getEraDefaults } from '../catalog/eraDefaults';
-import { createEnvelopeType, createGlazingType } from '../catalog/typeFactories';
+import {
+  applyEnvelopeConstruction,
+  applyGlazingConstruction,
+  createEnvelopeType,
+  createGlazingType,
+} from '../catalog/typeFactories';
 import type { CreateId } from '../domain/commonSchemas';
 import {
   type EnvelopeType,
@@ -103,4 +108,20 @@ export function ensureWindowType(project: Project, createId: CreateId): EnsuredT
     project: { ...project, glazingTypes: [...project.glazingTypes, type] },
     typeId: type.id,
   };
+}
+
+/** Gives each assumed type the construction for the project's current city and year built. */
+export function refreshAssumedTypes(project: Project): Project {
+  const envelopeTypes = project.envelopeTypes.map((type) => {
+    const role = getEnvelopeRole(type);
+    if (!type.isAssumed || role === undefined) return type;
+    const construction = getDefaultConstruction(project, role);
+    return { ...applyEnvelopeConstruction(type, construction), isAssumed: true };
+  });
+  const glazingTypes = project.glazingTypes.map((type) => {
+    if (!type.isAssumed || type.kind !== 'window') return type;
+    const construction = getDefaultConstruction(project, 'window');
+    return { ...applyGlazingConstruction(type, construction), isAssumed: true };
+  });
+  return { ...project, envelopeTypes, glazingTypes };
 }
