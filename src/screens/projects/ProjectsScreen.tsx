@@ -1,34 +1,48 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
-import { ListRow } from '../../components/ListRow';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
 import { TabHeader } from '../../components/TabHeader';
-import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../components/useStackNavigation';
-import type { Page } from '../../storage/database/queries';
 import type { Storage } from '../../storage/openStorage';
-import type { ProjectSummary } from '../../storage/projects/projectSummaries';
-import { usePagedQuery } from '../../store/usePagedQuery';
+import { useStorageQuery } from '../../store/useStorageQuery';
+import { ProjectBrowser } from './ProjectBrowser';
 
-function listProjects(storage: Storage, page: Page): Promise<ProjectSummary[]> {
-  return storage.projects.listSummaries({ sort: 'recent', ...page });
+function countProjects(storage: Storage): Promise<number> {
+  return storage.projects.count();
 }
 
 export function ProjectsScreen(): ReactElement {
   const navigation = useStackNavigation();
-  const projects = usePagedQuery('projects', listProjects);
+  const projectCount = useStorageQuery('projects', countProjects);
+  const isEmpty = projectCount.data === 0;
+  // `ProjectBrowser` shows a failure to read, with Retry.
+  const isBrowsing = projectCount.status !== 'loading' && !isEmpty;
+
+  const newProjectButton = (
+    <Button
+      label="New project"
+      icon="plus"
+      variant="primary"
+      onPress={() => navigation.navigate('NewProject')}
+    />
+  );
   return (
-    <Column>
-      <TabHeader title="Projects" />
-      {projects.data?.map(({ id, name }) => (
-        <Touchable
-          key={id}
-          label={`Open ${name}`}
-          onPress={() => navigation.navigate('Workspace', { projectId: id })}
+    <Column fills>
+      <TabHeader title="Projects">{isBrowsing && newProjectButton}</TabHeader>
+      {projectCount.status === 'loading' && <LoadingState label="Loading projects" />}
+      {isBrowsing && <ProjectBrowser />}
+      {isEmpty && (
+        <EmptyState
+          drawing="house"
+          title="No projects yet"
+          message="Measure a house and see its heating and cooling loads as you go."
         >
-          <ListRow title={name} />
-        </Touchable>
-      ))}
+          {newProjectButton}
+        </EmptyState>
+      )}
     </Column>
   );
 }

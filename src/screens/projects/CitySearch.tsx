@@ -1,0 +1,56 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+
+import type { City } from '../../catalog/cities';
+import { searchCities, type CityMatch } from '../../catalog/citySearch';
+import { Divider } from '../../components/Divider';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/fields/SearchField';
+import { CityRow } from './CityRow';
+
+interface CitySearchProps {
+  selectedCityId: string | undefined;
+  onSelect: (city: City) => void;
+}
+
+/** The body of the city picker. */
+export function CitySearch({ selectedCityId, onSelect }: CitySearchProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => searchCities(deferredQuery), [deferredQuery]);
+  const listRef = useRef<FlashListRef<CityMatch>>(null);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToTop();
+  }
+
+  return (
+    <>
+      <SearchField label="Search cities" value={query} onChange={changeQuery} autoFocus />
+      {matches.length === 0 ? (
+        <EmptyState
+          drawing="search"
+          title="No matching city"
+          message="Try a larger city or an airport nearby, or search by state or country."
+        />
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={matches}
+          keyExtractor={({ city }) => city.id}
+          renderItem={({ item }) => (
+            <CityRow
+              match={item}
+              isSelected={item.city.id === selectedCityId}
+              onSelect={onSelect}
+            />
+          )}
+          ItemSeparatorComponent={Divider}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
+    </>
+  );
+}

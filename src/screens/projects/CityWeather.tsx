@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { City } from '../../catalog/cities';
+import { AppText } from '../../components/AppText';
+import { Row } from '../../components/Row';
+import { useUnitSystem } from '../../store/AppContext';
+import { listWeatherFigures } from './cityText';
+
+/** A station's design temperatures and daily range, in one line. */
+export function CityWeather({ city }: { city: City }): ReactElement {
+  return (
+    <Row wraps gap="md" style={styles.line}>
+      {listWeatherFigures(city, useUnitSystem()).map(({ label, text, color }) => (
+        <AppText key={label} variant="secondary">
+          {label}{' '}
+          <AppText variant="label" weight="bold" color={color}>
+            {text}
+          </AppText>
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ line: { rowGap: 0 } });

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import { useStackNavigation } from '../../components/useStackNavigation';
+import type { ProjectSummary } from '../../storage/projects/projectSummaries';
+import { useShowToast } from '../../store/AppContext';
+import { useDuplicateProject } from './useDuplicateProject';
+
+interface ProjectCardMenuProps {
+  /** The menu is closed while this is undefined. */
+  summary: ProjectSummary | undefined;
+  isUnreadable: boolean;
+  onDelete: (summary: ProjectSummary) => void;
+  onDismiss: () => void;
+}
+
+export function ProjectCardMenu({
+  summary,
+  isUnreadable,
+  onDelete,
+  onDismiss,
+}: ProjectCardMenuProps): ReactElement | null {
+  const navigation = useStackNavigation();
+  const showToast = useShowToast();
+  const openProject = (projectId: string): void => navigation.navigate('Workspace', { projectId });
+  const duplicate = useDuplicateProject((copy) =>
+    showToast({ message: `Created “${copy.name}”.` }),
+  );
+  if (!summary) return null;
+
+  const deleteAction: SheetAction = {
+    label: 'Delete',
+    icon: 'trash-can-outline',
+    isDestructive: true,
+    onPress: () => onDelete(summary),
+  };
+  const actions: SheetAction[] = [
+    { label: 'Open', icon: 'folder-open-outline', onPress: () => openProject(summary.id) },
+    { label: 'Duplicate', icon: 'content-copy', onPress: () => duplicate(summary.id) },
+    deleteAction,
+  ];
+  return (
+    <ActionSheet
+      title={summary.name}
+      actions={isUnreadable ? [deleteAction] : actions}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { radii, spacing } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/ThemeProvider';
+
+/** The movement that tells a swipe from a tap or a scroll. */
+const ACTIVATION_DISTANCE = 16;
+const DELETE_DISTANCE = 88;
+const MAX_DISTANCE = 128;
+
+interface SwipeToDeleteProps extends PropsWithChildren {
+  /** Identifies the gesture in tests. */
+  gestureId: string;
+  /** Called when a swipe to the left ends far enough. The card slides back either way. */
+  onDelete: () => void;
+}
+
+export function SwipeToDelete({ gestureId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const styles = useStyles();
+  const offset = useSharedValue(0);
+  const swipe = Gesture.Pan()
+    .withTestId(gestureId)
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => {
+      offset.set(Math.min(0, Math.max(-MAX_DISTANCE, translationX)));
+    })
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && translationX <= -DELETE_DISTANCE) scheduleOnRN(onDelete);
+      offset.set(withTiming(0));
+    });
+  const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const actionStyle = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }));
+
+  return (
+    <View style={styles.container}>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.action, actionStyle]}>
+        <View style={styles.actionLabel}>
+          <Icon name="trash-can-outline" size={26} color="onDestructive" />
+          <AppText variant="label" color="onDestructive" maxScale={1.3}>
+            Delete
+          </AppText>
+        </View>
+      </Animated.View>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={[styles.container, cardStyle]}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { flexGrow: 1 },
+  action: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.destructive,
+  },
+  actionLabel: { width: DELETE_DISTANCE, alignItems: 'center', gap: spacing.xs },
+}));
