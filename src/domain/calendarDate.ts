@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -16,6 +17,10 @@ export function toCalendarDate(date: Date): CalendarDate {
   return format(date, 'yyyy-MM-dd');
 }
 
+export function addCalendarDays(calendarDate: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
+}
+
 /** Clamps to the end of a shorter month: 31 August plus 6 months is the last day of February. */
 export function addCalendarMonths(calendarDate: CalendarDate, monthCount: number): CalendarDate {
   return toCalendarDate(addMonths(parseCalendarDate(calendarDate), monthCount));
@@ -29,4 +34,9 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 /** Formats as `Mar 8, 2026`. */
 export function formatCalendarDate(calendarDate: CalendarDate): string {
   return format(parseCalendarDate(calendarDate), 'MMM d, yyyy');
+}
+
+/** Formats as `Mar 2026`. */
+export function formatCalendarMonth(calendarDate: CalendarDate): string {
+  return format(parseCalendarDate(calendarDate), 'MMM yyyy');
 }

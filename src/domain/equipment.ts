@@ -44,7 +44,7 @@ export type MaintenanceEntry = z.infer<typeof maintenanceEntrySchema>;
 export const equipmentSchema = z.object({
   id: idSchema,
   projectId: idSchema.optional(),
-  type: z.enum(equipmentTypes),
+  type: z.enum(equipmentTypes, 'Choose the type of unit'),
   make: shortTextSchema,
   model: shortTextSchema,
   serial: shortTextSchema,
@@ -63,3 +63,34 @@ export const equipmentSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type Equipment = z.infer<typeof equipmentSchema>;
+
+/** The make and model, or the type of a unit that has neither. */
+export function formatEquipmentName(unit: Pick<Equipment, 'type' | 'make' | 'model'>): string {
+  return `${unit.make} ${unit.model}`.trim() || equipmentTypeLabels[unit.type];
+}
+
+export const equipmentFieldLabels = {
+  type: 'Type',
+  make: 'Make',
+  model: 'Model',
+  serial: 'Serial number',
+  capacity: 'Capacity',
+  refrigerant: 'Refrigerant',
+  installDate: 'Install date',
+  site: 'Site',
+  location: 'Location',
+  projectId: 'Project',
+} satisfies Partial<Record<keyof Equipment, string>>;
+
+export const maintenanceFieldLabels = {
+  date: 'Date',
+  technician: 'Technician',
+  work: 'Work done',
+  parts: 'Parts',
+  nextDue: 'Next due',
+} satisfies Partial<Record<keyof MaintenanceEntry, string>>;
+
+/** Joins the parts that are not blank with a middle dot. */
+export function joinDetails(parts: readonly (string | undefined)[]): string {
+  return parts.filter((part) => part?.trim()).join(' · ');
+}

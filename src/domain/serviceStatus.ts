@@ -1,4 +1,9 @@
-import { countDaysBetween, type CalendarDate } from './calendarDate';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  formatCalendarDate,
+  type CalendarDate,
+} from './calendarDate';
 import type { MaintenanceEntry } from './equipment';
 import { findLatestMaintenanceEntry } from './latestMaintenance';
 
@@ -71,7 +76,17 @@ export function describeDueDate({ daysUntilDue }: NextService): string {
   return `Due in ${formatDuration(daysUntilDue)}`;
 }
 
-function createNextService(date: CalendarDate, today: CalendarDate): NextService {
+/** `Next service was due Dec 15, 2026`, or `is due` until that day has passed. */
+export function formatNextService({ date, state }: NextService): string {
+  return `Next service ${state === 'overdue' ? 'was' : 'is'} due ${formatCalendarDate(date)}`;
+}
+
+/** The latest due date that counts as overdue or due soon. */
+export function getDueSoonLimit(today: CalendarDate): CalendarDate {
+  return addCalendarDays(today, DUE_SOON_DAY_COUNT);
+}
+
+export function createNextService(date: CalendarDate, today: CalendarDate): NextService {
   const daysUntilDue = countDaysBetween(today, date);
   if (daysUntilDue < 0) return { date, daysUntilDue, state: 'overdue' };
   return {

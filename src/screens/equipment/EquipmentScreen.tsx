@@ -1,7 +1,149 @@
-import type { ReactElement } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
+import { EmptyState } from '../../components/EmptyState';
+import { useIsTyping } from '../../components/keypad/useIsTyping';
+import { Row } from '../../components/Row';
+import { TabHeader } from '../../components/TabHeader';
+import { getDueSoonLimit } from '../../domain/serviceStatus';
+import type { Storage } from '../../storage/openStorage';
+import { useAppStores } from '../../store/AppContext';
+import { useStorageQuery } from '../../store/useStorageQuery';
+import { useTaskRunner } from '../../store/useTaskRunner';
+import { useToday } from '../../store/useToday';
+import { spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
+import { AccessNotice } from './AccessNotice';
+import { EquipmentDetail } from './detail/EquipmentDetail';
+import { useAddEquipment } from './equipmentNavigation';
+import { EquipmentList } from './list/EquipmentList';
+import { FilterBar } from './list/FilterBar';
+import { emptyListFilter } from './list/listFilter';
+import { NoMatchState } from './list/NoMatchState';
+import { useEquipmentSummaries } from './list/useEquipmentSummaries';
+import { useSelection, type EquipmentTabParameters } from './list/useSelection';
+import { Scanner } from './scanner/Scanner';
+import { useScanner } from './scanner/useScanner';
 
-export function EquipmentScreen(): ReactElement {
-  return <Column />;
+const SPLIT_LIST_WIDTH = 400;
+
+function countUnits({ equipment }: Storage): Promise<number> {
+  return equipment.count();
 }
+
+export function EquipmentScreen({
+  route,
+}: StaticScreenProps<EquipmentTabParameters>): ReactElement {
+  const { storage } = useAppStores();
+  const { isSplit, isTablet, gutter } = useLayout();
+  const isTyping = useIsTyping();
+  const runTask = useTaskRunner();
+  const addEquipment = useAddEquipment();
+  const scanner = useScanner();
+  const { openUnit, clearSelection } = useSelection(route.params?.selectedId);
+  const [filter, setFilter] = useState(emptyListFilter);
+  const [scannedCode, setScannedCode] = useState<string>();
+  const dueSoonLimit = getDueSoonLimit(useToday());
+  const unitCount = useStorageQuery('equipment', countUnits);
+  const units = useEquipmentSummaries({
+    ...filter.scope,
+    search: filter.search,
+    dueOnOrBefore: filter.isDueOnly ? dueSoonLimit : undefined,
+  });
+
+  function findScannedUnit(code: string): void {
+    scanner.close();
+    runTask('The search failed.', async () => {
+      const unit = await storage.equipment.findBySerial(code);
+      if (unit) return openUnit(unit.id);
+      // The code may be a model number, which the search also covers.
+      clearSelection();
+      setScannedCode(code);
+      setFilter({ ...emptyListFilter, search: code });
+    });
+  }
+
+  if (unitCount.data === 0) {
+    return (
+      <Column fills>
+        <TabHeader title="Equipment" />
+        <EmptyState
+          drawing="equipment"
+          title="No equipment recorded"
+          message="Keep each unit’s nameplate, photos and service history in one place."
+        >
+          <Button label="Add" icon="plus" variant="primary" onPress={() => addEquipment()} />
+        </EmptyState>
+      </Column>
+    );
+  }
+
+  const actions = (
+    <>
+      <Button
+        label="Scan to find"
+        icon="barcode-scan"
+        onPress={scanner.open}
+        style={styles.action}
+      />
+      <Button
+        label="Add"
+        icon="plus"
+        variant="primary"
+        onPress={() =>
+          addEquipment({ projectId: filter.scope?.projectId, site: filter.scope?.site })
+        }
+        style={styles.action}
+      />
+    </>
+  );
+  const detailId = isSplit ? (route.params?.selectedId ?? units.data?.[0]?.id) : undefined;
+  return (
+    <Column fills>
+      <TabHeader title="Equipment">{isTablet && actions}</TabHeader>
+      <Row gap="lg" align="stretch" style={[styles.panes, { paddingHorizontal: gutter }]}>
+        <Column gap="sm" fills={!isSplit} style={isSplit && styles.splitList}>
+          {scanner.problem && (
+            <AccessNotice
+              problem={scanner.problem}
+              message="Type the serial number in the search instead."
+              onDismiss={scanner.close}
+            />
+          )}
+          <FilterBar filter={filter} dueSoonLimit={dueSoonLimit} onChange={setFilter} />
+          <EquipmentList
+            units={units}
+            selectedId={detailId}
+            emptyState={
+              <NoMatchState
+                filter={filter}
+                scannedCode={scannedCode}
+                onClear={() => setFilter(emptyListFilter)}
+              />
+            }
+            onOpen={openUnit}
+          />
+        </Column>
+        {detailId !== undefined && (
+          <EquipmentDetail key={detailId} equipmentId={detailId} isPane onGone={clearSelection} />
+        )}
+      </Row>
+      {!isTablet && !isTyping && (
+        <Row style={[styles.thumbBar, { paddingHorizontal: gutter }]}>{actions}</Row>
+      )}
+      {scanner.isOpen && (
+        <Scanner title="Scan to find" state={scanner} onAccept={findScannedUnit} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1 },
+  splitList: { width: SPLIT_LIST_WIDTH },
+  thumbBar: { paddingVertical: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,5 +1,6 @@
 import type { Equipment } from '../../domain/equipment';
 import { normalizeSerial } from '../../domain/serialNumber';
+import type { SqlDatabase } from '../../services/SqlDatabase';
 import { queryTexts, type Page } from '../database/queries';
 import { deleteUnreferencedImages } from '../imageCleanup';
 import { parseEquipment } from '../recordParsers';
@@ -22,12 +23,20 @@ export interface LinkedProject {
   name: string;
 }
 
+export interface LinkedProjectSite extends LinkedProject {
+  siteText: string;
+}
+
 export interface EquipmentRepository {
   /** Rejects with `UnreadableRecordError` when the stored unit is not valid. */
   load(id: string): Promise<Equipment | undefined>;
   /** Saves in one transaction, then deletes the files of the photos that the unit has lost. */
   save(unit: Equipment): Promise<void>;
+  /** Like `save` for `change(stored unit)`, read in the same transaction. Rejects a missing unit. */
+  update(id: string, change: (unit: Equipment) => Equipment): Promise<void>;
   delete(id: string): Promise<void>;
+  /** Deletes those of the image files that no stored record refers to. Never rejects. */
+  deleteUnusedPhotos(fileNames: readonly string[]): Promise<void>;
   listSummaries(query: EquipmentFilter & Page): Promise<EquipmentSummary[]>;
   listByProject(projectId: string): Promise<EquipmentSummary[]>;
   count(filter?: EquipmentFilter): Promise<number>;
@@ -35,6 +44,10 @@ export interface EquipmentRepository {
   findBySerial(serial: string, excludedId?: string): Promise<EquipmentSummary | undefined>;
   /** Each recorded site once, in alphabetical order. */
   listSites(): Promise<string[]>;
+  /** Up to `limit` sites that contain `text` and differ from it, the most recently used first. */
+  suggestSites(text: string, limit: number): Promise<string[]>;
+  /** Reads only what equipment shows of a project, so an unreadable project still has a name. */
+  loadLinkedProject(projectId: string | undefined): Promise<LinkedProjectSite | undefined>;
   /** The projects that have equipment, by name. */
   listLinkedProjects(): Promise<LinkedProject[]>;
   /** The technician of the most recent maintenance entry that names one. */
@@ -43,6 +56,12 @@ export interface EquipmentRepository {
 
 const SITES_SQL = `SELECT DISTINCT site FROM equipment WHERE trim(site) <> ''
   ORDER BY site COLLATE NOCASE`;
+
+const SITE_SUGGESTIONS_SQL = `SELECT site FROM equipment
+  WHERE trim(site) <> '' AND site <> ? AND instr(lower(site), lower(?)) > 0
+  GROUP BY site ORDER BY max(updatedAt) DESC, site LIMIT ?`;
+
+const LINKED_PROJECT_SQL = 'SELECT name, siteText FROM projects WHERE id = ?';
 
 const LINKED_PROJECTS_SQL = `SELECT id, name FROM projects
   WHERE id IN (SELECT projectId FROM equipment) ORDER BY sortName, id`;
@@ -57,23 +76,39 @@ export function createEquipmentRepository(context: StorageContext): EquipmentRep
   const listMatches = (filter: EquipmentFilter, page?: Page): Promise<EquipmentSummary[]> =>
     connection.read((database) => listEquipmentSummaries(database, filter, page));
 
+  async function writeUnit(
+    id: string,
+    getUnit: (database: SqlDatabase) => Promise<Equipment>,
+  ): Promise<void> {
+    const previousFileNames = await connection.transact(async (database) => {
+      const validUnit = parseEquipment(await getUnit(database));
+      const fileNames = await readPhotoFileNames(database, id);
+      await writeEquipment(database, validUnit);
+      return fileNames;
+    });
+    notifier.notify('equipment');
+    await deleteUnreferencedImages(context, previousFileNames);
+  }
+
   return {
     load: (id) => connection.read((database) => readEquipment(database, id)),
     listSummaries: ({ limit, offset, ...filter }) => listMatches(filter, { limit, offset }),
     listByProject: (projectId) => listMatches({ projectId }),
     count: (filter = {}) => connection.read((database) => countEquipment(database, filter)),
     listSites: () => connection.read((database) => queryTexts(database, SITES_SQL)),
+    suggestSites: (text, limit) =>
+      connection.read((database) =>
+        queryTexts(database, SITE_SUGGESTIONS_SQL, [text.trim(), text.trim(), limit]),
+      ),
+    deleteUnusedPhotos: (fileNames) => deleteUnreferencedImages(context, fileNames),
+    save: (unit) => writeUnit(unit.id, async () => unit),
 
-    async save(unit) {
-      const validUnit = parseEquipment(unit);
-      const previousFileNames = await connection.transact(async (database) => {
-        const fileNames = await readPhotoFileNames(database, unit.id);
-        await writeEquipment(database, validUnit);
-        return fileNames;
-      });
-      notifier.notify('equipment');
-      await deleteUnreferencedImages(context, previousFileNames);
-    },
+    update: (id, change) =>
+      writeUnit(id, async (database) => {
+        const unit = await readEquipment(database, id);
+        if (!unit) throw new RangeError(`No equipment is stored with id ${id}`);
+        return change(unit);
+      }),
 
     async delete(id) {
       const photoFileNames = await connection.transact((database) =>
@@ -86,6 +121,12 @@ export function createEquipmentRepository(context: StorageContext): EquipmentRep
     async findBySerial(serial, excludedId) {
       if (normalizeSerial(serial) === '') return undefined;
       return (await listMatches({ serial })).find(({ id }) => id !== excludedId);
+    },
+
+    async loadLinkedProject(id) {
+      if (id === undefined) return undefined;
+      const [row] = await connection.read((database) => database.query(LINKED_PROJECT_SQL, [id]));
+      return row && { id, name: String(row.name), siteText: String(row.siteText ?? '') };
     },
 
     async listLinkedProjects() {

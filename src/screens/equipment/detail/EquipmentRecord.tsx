@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { Divider } from '../../../components/Divider';
+import { Grid } from '../../../components/Grid';
+import { PageFooter } from '../../../components/PageFooter';
+import { ScrollPage } from '../../../components/ScrollPage';
+import { Section } from '../../../components/Section';
+import { useStackNavigation } from '../../../components/useStackNavigation';
+import { formatEquipmentName, type Equipment } from '../../../domain/equipment';
+import { useServices } from '../../../store/AppContext';
+import { useTaskRunner } from '../../../store/useTaskRunner';
+import { spacing } from '../../../theme/metrics';
+import { useAddEquipment } from '../equipmentNavigation';
+import { MaintenanceTimeline } from '../maintenance/MaintenanceTimeline';
+import { PhotoGrid } from '../photos/PhotoGrid';
+import { useUpdateEquipment } from '../useUpdateEquipment';
+import { DeleteEquipmentButton } from './DeleteEquipmentButton';
+import { FactsCard } from './FactsCard';
+import { NameplatePanel } from './NameplatePanel';
+
+interface EquipmentRecordProps {
+  unit: Equipment;
+  projectName: string | undefined;
+  isPane: boolean;
+}
+
+/** On a screen of its own, the main actions stand in a footer, within reach of the thumb. */
+export function EquipmentRecord({ unit, projectName, isPane }: EquipmentRecordProps): ReactElement {
+  const { id: equipmentId, projectId, site } = unit;
+  const navigation = useStackNavigation();
+  const { createId } = useServices();
+  const runTask = useTaskRunner();
+  const addEquipment = useAddEquipment();
+  const updateEquipment = useUpdateEquipment(equipmentId);
+
+  function addEntry(): void {
+    navigation.navigate('MaintenanceEntry', { equipmentId, entryId: createId(), isNew: true });
+  }
+
+  function addPhoto(fileName: string): void {
+    runTask('The photo could not be saved.', () =>
+      updateEquipment(({ photoFileNames }) => ({ photoFileNames: [...photoFileNames, fileName] })),
+    );
+  }
+
+  function deletePhoto(fileName: string): void {
+    runTask('The photo could not be deleted.', () =>
+      updateEquipment(({ photoFileNames }) => ({
+        photoFileNames: photoFileNames.filter((name) => name !== fileName),
+      })),
+    );
+  }
+
+  const editButton = (
+    <Button
+      label="Edit"
+      icon="pencil"
+      onPress={() => navigation.navigate('EquipmentEditor', { equipmentId })}
+    />
+  );
+  return (
+    <>
+      <ScrollPage isForm={!isPane} contentStyle={[styles.content, isPane && styles.pane]}>
+        <NameplatePanel unit={unit} />
+        <FactsCard unit={unit} projectName={projectName}>
+          {isPane && editButton}
+        </FactsCard>
+        <Card style={isPane && styles.history}>
+          <Section
+            title="Maintenance log"
+            accessory={<Chip label="Add entry" icon="plus" onPress={addEntry} />}
+          >
+            <MaintenanceTimeline
+              entries={unit.maintenanceEntries}
+              onOpen={(entryId) =>
+                navigation.navigate('MaintenanceEntry', { equipmentId, entryId })
+              }
+            />
+          </Section>
+          <Divider />
+          <Section title="Photos">
+            <PhotoGrid fileNames={unit.photoFileNames} onAdd={addPhoto} onDelete={deletePhoto} />
+          </Section>
+        </Card>
+        <Grid minItemWidth={220}>
+          <Button
+            label="Add another at this site"
+            icon="plus"
+            onPress={() => addEquipment({ projectId, site })}
+          />
+          <DeleteEquipmentButton equipmentId={equipmentId} name={formatEquipmentName(unit)} />
+        </Grid>
+      </ScrollPage>
+      {!isPane && <PageFooter>{editButton}</PageFooter>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingBottom: spacing.lg },
+  pane: { paddingHorizontal: 0, paddingTop: 0 },
+  history: { flexGrow: 1 },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Column } from '../../../components/Column';
+import { Figure } from '../../../components/Figure';
+import { Row } from '../../../components/Row';
+import {
+  equipmentFieldLabels,
+  equipmentTypeLabels,
+  formatEquipmentName,
+  joinDetails,
+  type Equipment,
+} from '../../../domain/equipment';
+import { spacing } from '../../../theme/metrics';
+import { createStylesHook } from '../../../theme/ThemeProvider';
+import { splitCapacity } from './splitCapacity';
+
+/** The name and the key figures. They wrap under the name when the panel is narrow. */
+export function NameplatePanel({ unit }: { unit: Equipment }): ReactElement {
+  const styles = useStyles();
+  const capacity = splitCapacity(unit.capacity);
+  const installYear = unit.installDate?.slice(0, 4);
+  const figures = [
+    ...(capacity ? [{ label: equipmentFieldLabels.capacity, ...capacity }] : []),
+    ...(installYear ? [{ label: 'Installed', number: installYear, unit: '' }] : []),
+  ];
+  return (
+    <Card variant="panel" style={styles.panel}>
+      <Column gap="xs" style={styles.name}>
+        <AppText variant="heading" color="onPanelSecondary" numberOfLines={2} maxScale={1.5}>
+          {joinDetails([equipmentTypeLabels[unit.type], unit.site])}
+        </AppText>
+        <AppText variant="keyFigure" role="heading" color="onPanel" selectable>
+          {formatEquipmentName(unit)}
+        </AppText>
+      </Column>
+      {figures.length > 0 && (
+        <Row wraps gap="lg" align="stretch" style={styles.figures}>
+          {figures.map(({ label, ...figure }) => (
+            <Column key={label} accessible gap="xs" style={styles.figure}>
+              <AppText variant="heading" color="onPanelSecondary" maxScale={1.3}>
+                {label}
+              </AppText>
+              <Figure
+                {...figure}
+                variant="keyFigure"
+                color="onPanel"
+                unitColor="onPanelSecondary"
+              />
+            </Column>
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  panel: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 20 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  figures: { flexShrink: 1 },
+  figure: { paddingLeft: spacing.lg, borderLeftWidth: 1, borderLeftColor: colors.panelDivider },
+}));

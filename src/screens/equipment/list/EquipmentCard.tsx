@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Column } from '../../../components/Column';
+import { IconTile } from '../../../components/IconTile';
+import { Row } from '../../../components/Row';
+import { Touchable } from '../../../components/Touchable';
+import { formatCalendarMonth, type CalendarDate } from '../../../domain/calendarDate';
+import { equipmentTypeLabels, formatEquipmentName, joinDetails } from '../../../domain/equipment';
+import { createNextService, formatDueBadge } from '../../../domain/serviceStatus';
+import type { EquipmentSummary } from '../../../storage/equipment/equipmentSummaries';
+import { spacing } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { dueStateTones, equipmentTypeIcons } from '../equipmentAppearance';
+
+/** The text scale from which the icon gives its width to the text, and the badge gets a line. */
+const LARGE_FONT_SCALE = 1.4;
+
+interface EquipmentCardProps {
+  unit: EquipmentSummary;
+  today: CalendarDate;
+  isSelected: boolean;
+  onOpen: (equipmentId: string) => void;
+}
+
+export function EquipmentCard({
+  unit,
+  today,
+  isSelected,
+  onOpen,
+}: EquipmentCardProps): ReactElement {
+  const isLargeText = useTheme().fontScale >= LARGE_FONT_SCALE;
+  const name = formatEquipmentName(unit);
+  const overline = joinDetails([equipmentTypeLabels[unit.type], unit.site ?? unit.projectName]);
+  const lastService = unit.lastServiceDate
+    ? `Serviced ${formatCalendarMonth(unit.lastServiceDate)}`
+    : 'No service logged';
+  const details = joinDetails([unit.location, lastService]);
+  const nextService = unit.nextDue ? createNextService(unit.nextDue, today) : undefined;
+  const badge =
+    nextService && nextService.state !== 'scheduled'
+      ? { label: formatDueBadge(nextService), tone: dueStateTones[nextService.state] }
+      : undefined;
+  return (
+    <Touchable
+      label={`Open ${joinDetails([name, overline, details, badge?.label])}`}
+      aria-selected={isSelected}
+      onPress={() => onOpen(unit.id)}
+      style={styles.control}
+    >
+      <Card variant={isSelected ? 'selected' : 'outlined'} style={styles.card}>
+        {!isLargeText && <IconTile icon={equipmentTypeIcons[unit.type]} size={50} />}
+        <Column fills style={styles.text}>
+          <Row wraps={isLargeText} justify="space-between">
+            <AppText variant="secondary" numberOfLines={1} style={styles.overline}>
+              {overline}
+            </AppText>
+            {badge && <Badge {...badge} />}
+          </Row>
+          <AppText variant="field" weight="heavy" color="title" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="secondary" numberOfLines={2}>
+            {details}
+          </AppText>
+        </Column>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { marginBottom: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
+  text: { gap: 2 },
+  overline: { flexShrink: 1 },
+});

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Card } from '../../../components/Card';
+import { Grid } from '../../../components/Grid';
+import { Section } from '../../../components/Section';
+import { formatCalendarDate } from '../../../domain/calendarDate';
+import {
+  formatEquipmentName,
+  maintenanceFieldLabels,
+  type Equipment,
+  type MaintenanceEntry,
+} from '../../../domain/equipment';
+import { maintenanceFormSchema } from '../../../domain/maintenanceForm';
+import { removeRecord, upsertRecord } from '../../../domain/records';
+import { FormPage } from '../FormPage';
+import { FormTextField } from '../FormTextField';
+import { useUpdateEquipment } from '../useUpdateEquipment';
+import { NextDueField } from './NextDueField';
+import { VisitDateField } from './VisitDateField';
+import { WorkField } from './WorkField';
+
+interface MaintenanceFormProps {
+  title: string;
+  unit: Equipment;
+  entry: MaintenanceEntry;
+  isNew: boolean;
+}
+
+export function MaintenanceForm({ title, unit, entry, isNew }: MaintenanceFormProps): ReactElement {
+  const updateEquipment = useUpdateEquipment(unit.id);
+  const form = useForm({
+    resolver: zodResolver(maintenanceFormSchema),
+    defaultValues: { ...entry, parts: entry.parts ?? '' },
+  });
+
+  function saveEntry(values: MaintenanceEntry): Promise<void> {
+    return updateEquipment(({ maintenanceEntries }) => ({
+      maintenanceEntries: upsertRecord(maintenanceEntries, values),
+    }));
+  }
+
+  const deletion = {
+    label: 'Delete entry',
+    question: 'Delete this entry?',
+    message: `The visit on ${formatCalendarDate(entry.date)} is removed from the log.`,
+    run: () =>
+      updateEquipment(({ maintenanceEntries }) => ({
+        maintenanceEntries: removeRecord(maintenanceEntries, entry.id),
+      })),
+  };
+
+  return (
+    <FormPage
+      title={title}
+      subtitle={formatEquipmentName(unit)}
+      form={form}
+      onSave={saveEntry}
+      deletion={isNew ? undefined : deletion}
+    >
+      <Section title="Visit">
+        <Card>
+          <Grid minItemWidth={150}>
+            <VisitDateField />
+            <FormTextField
+              name="technician"
+              label={maintenanceFieldLabels.technician}
+              autoCapitalize="words"
+            />
+          </Grid>
+          <WorkField />
+          <FormTextField name="parts" label={maintenanceFieldLabels.parts} placeholder="None" />
+          <NextDueField />
+        </Card>
+      </Section>
+    </FormPage>
+  );
+}

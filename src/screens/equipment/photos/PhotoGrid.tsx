@@ -1,0 +1,114 @@
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { ActionSheet } from '../../../components/ActionSheet';
+import { AppText } from '../../../components/AppText';
+import { Column } from '../../../components/Column';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { Touchable } from '../../../components/Touchable';
+import { BORDER_WIDTH, radii, spacing } from '../../../theme/metrics';
+import { createStylesHook, useTheme } from '../../../theme/ThemeProvider';
+import { AccessNotice } from '../AccessNotice';
+import { PhotoViewer } from './PhotoViewer';
+import { StoredPhoto } from './StoredPhoto';
+import { usePhotoPicker } from './usePhotoPicker';
+
+/** Three tiles fit across a card on a 360-point phone. */
+const TILE_SIZE = 92;
+
+interface PhotoGridProps {
+  fileNames: readonly string[];
+  /** Receives the name of a file that is already in app storage. */
+  onAdd: (fileName: string) => void;
+  onDelete: (fileName: string) => void;
+}
+
+export function PhotoGrid({ fileNames, onAdd, onDelete }: PhotoGridProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { isLibraryDenied, cameraProblem, isBusy, pickPhoto } = usePhotoPicker(onAdd);
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const [viewedFileName, setViewedFileName] = useState<string>();
+
+  if (isLibraryDenied) {
+    return (
+      <AccessNotice
+        problem="libraryDenied"
+        message="Photos are hidden until you allow access. None has been deleted."
+      />
+    );
+  }
+  return (
+    <Column gap="md">
+      <Row wraps>
+        {fileNames.map((fileName, index) => (
+          <Touchable
+            key={fileName}
+            label={`View photo ${index + 1}`}
+            onPress={() => setViewedFileName(fileName)}
+            style={styles.tile}
+          >
+            <StoredPhoto fileName={fileName} />
+          </Touchable>
+        ))}
+        <Touchable
+          label="Add photo"
+          disabled={isBusy}
+          aria-busy={isBusy}
+          onPress={() => setIsChoosingSource(true)}
+          style={[styles.tile, styles.addTile]}
+        >
+          {isBusy ? (
+            <ActivityIndicator color={colors.title} />
+          ) : (
+            <Icon name="camera-plus" size={26} />
+          )}
+          <AppText variant="caption" color="title" maxScale={1.3}>
+            Add photo
+          </AppText>
+        </Touchable>
+      </Row>
+      {cameraProblem && (
+        <AccessNotice problem={cameraProblem} message="Choose a photo from the library instead." />
+      )}
+      {isChoosingSource && (
+        <ActionSheet
+          title="Add photo"
+          actions={[
+            { label: 'Take a photo', icon: 'camera', onPress: () => pickPhoto('camera') },
+            { label: 'Choose from library', icon: 'image', onPress: () => pickPhoto('library') },
+          ]}
+          onDismiss={() => setIsChoosingSource(false)}
+        />
+      )}
+      {viewedFileName !== undefined && (
+        <PhotoViewer
+          fileNames={fileNames}
+          fileName={viewedFileName}
+          onShow={setViewedFileName}
+          onDelete={onDelete}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.iconTile,
+  },
+  addTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderWidth: BORDER_WIDTH,
+    borderStyle: 'dashed',
+    borderColor: colors.title,
+    backgroundColor: colors.tones.info.fill,
+  },
+}));
