@@ -21,6 +21,7 @@ import { useUpdateEquipment } from '../useUpdateEquipment';
 import { DeleteEquipmentButton } from './DeleteEquipmentButton';
 import { FactsCard } from './FactsCard';
 import { NameplatePanel } from './NameplatePanel';
+import { ShareButton } from './ShareButton';
 
 interface EquipmentRecordProps {
   unit: Equipment;
@@ -62,12 +63,18 @@ export function EquipmentRecord({ unit, projectName, isPane }: EquipmentRecordPr
       onPress={() => navigation.navigate('EquipmentEditor', { equipmentId })}
     />
   );
+  const shareButton = <ShareButton unit={unit} projectName={projectName} />;
   return (
     <>
       <ScrollPage isForm={!isPane} contentStyle={[styles.content, isPane && styles.pane]}>
         <NameplatePanel unit={unit} />
         <FactsCard unit={unit} projectName={projectName}>
-          {isPane && editButton}
+          {isPane && (
+            <>
+              {editButton}
+              {shareButton}
+            </>
+          )}
         </FactsCard>
         <Card style={isPane && styles.history}>
           <Section
@@ -95,7 +102,12 @@ export function EquipmentRecord({ unit, projectName, isPane }: EquipmentRecordPr
           <DeleteEquipmentButton equipmentId={equipmentId} name={formatEquipmentName(unit)} />
         </Grid>
       </ScrollPage>
-      {!isPane && <PageFooter>{editButton}</PageFooter>}
+      {!isPane && (
+        <PageFooter>
+          {editButton}
+          {shareButton}
+        </PageFooter>
+      )}
     </>
   );
 }

@@ -11,10 +11,11 @@ import { Touchable } from '../../../components/Touchable';
 import { formatCalendarMonth, type CalendarDate } from '../../../domain/calendarDate';
 import { equipmentTypeLabels, formatEquipmentName, joinDetails } from '../../../domain/equipment';
 import { createNextService, formatDueBadge } from '../../../domain/serviceStatus';
+import { dueStateTones } from '../../../reports/equipmentDueTones';
 import type { EquipmentSummary } from '../../../storage/equipment/equipmentSummaries';
 import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { dueStateTones, equipmentTypeIcons } from '../equipmentAppearance';
+import { equipmentTypeIcons } from './equipmentTypeIcons';
 
 /** The text scale from which the icon gives its width to the text, and the badge gets a line. */
 const LARGE_FONT_SCALE = 1.4;

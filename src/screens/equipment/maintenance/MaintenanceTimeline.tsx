@@ -15,9 +15,9 @@ import {
   getServiceStatus,
   sortMaintenanceEntries,
 } from '../../../domain/serviceStatus';
+import { dueStateTones } from '../../../reports/equipmentDueTones';
 import { useToday } from '../../../store/useToday';
 import { formatCount } from '../../../units/formatCount';
-import { dueStateTones } from '../equipmentAppearance';
 import { TimelineItem } from './TimelineItem';
 
 const FIRST_PAGE_SIZE = 5;
