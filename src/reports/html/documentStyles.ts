@@ -5,7 +5,25 @@ import { radii } from '../../theme/metrics';
 /** The media query under which a document's columns stack. It never applies in print. */
 export const NARROW_SCREEN_QUERY = '@media screen and (max-width: 680px)';
 
+export const logoLimitsPx = { width: 150, height: 48 };
+
 const FONT_STACK = "Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
+
+interface FontFace {
+  weight: number;
+  woff2Base64: string;
+}
+
+/** The asset comes from `scripts/generateReportFonts.ts`, and is loaded at the first export. */
+function createFontStyles(): string {
+  const faces: FontFace[] = require('../../../assets/data/report-fonts.json').faces;
+  return faces
+    .map(
+      ({ weight, woff2Base64 }) =>
+        `@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap; src: url(data:font/woff2;base64,${woff2Base64}) format('woff2'); }`,
+    )
+    .join('\n');
+}
 
 const toneStyles = Object.entries(colors.tones)
   .map(
@@ -39,7 +57,7 @@ figure svg, figure img { display: block; max-width: 100%; height: auto; }
 .cooling { color: ${colors.coolingText}; }
 
 header { display: flex; align-items: center; margin-bottom: 18px; padding-bottom: 12px; color: ${colors.secondaryText}; border-bottom: 3px solid ${colors.indicator}; }
-.logo { flex: none; max-width: 150px; max-height: 48px; margin-right: 12px; }
+.logo { flex: none; max-width: ${logoLimitsPx.width}px; max-height: ${logoLimitsPx.height}px; margin-right: 12px; }
 .company { flex: 1; min-width: 0; }
 .company-name { font-size: 17px; line-height: 1.25; font-weight: 800; letter-spacing: -0.3px; color: ${colors.title}; }
 .document-kind { flex: none; margin-left: 24px; text-align: right; }
@@ -57,7 +75,7 @@ tr.part > * { font-weight: 500; color: ${colors.secondaryText}; }
 tr.group th { padding-top: 10px; font-weight: 800; color: ${colors.title}; }
 tr.total { page-break-before: avoid; }
 tr.total > * { font-weight: 800; color: ${colors.title}; border-top: 1.5px solid ${colors.title}; border-bottom: 0; }
-.facts th { font-weight: 500; overflow-wrap: normal; color: ${colors.secondaryText}; }
+.facts th { font-weight: 500; white-space: nowrap; color: ${colors.secondaryText}; }
 .facts td { font-weight: 700; text-align: right; white-space: pre-line; }
 
 .columns, .tiles { display: flex; }
@@ -99,5 +117,6 @@ export function createDocumentStyles({ paperSize, marginPt }: PageLayout): strin
   @bottom-left { content: 'Loadstead'; ${footerStyle} }
   @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); ${footerStyle} }
 }
+${createFontStyles()}
 ${elementStyles}`;
 }
