@@ -6,11 +6,13 @@ export interface DataCredit {
 export const CONSTRUCTION_NUMBERS_NOTICE =
   'Construction numbers are Loadstead’s own. They are not ACCA Manual J table numbers.';
 
+export const weatherCredit: DataCredit = {
+  title: 'Design weather',
+  text: 'ASHRAE 2013 climatic design data, as distributed with EnergyPlus. Station names and climate zones are from Climate.OneBuilding.Org.',
+};
+
 export const dataCredits: readonly DataCredit[] = [
-  {
-    title: 'Design weather',
-    text: 'ASHRAE 2013 climatic design data, as distributed with EnergyPlus. Station names and climate zones are from Climate.OneBuilding.Org.',
-  },
+  weatherCredit,
   {
     title: 'Place names',
     text: 'GeoNames (geonames.org), under the Creative Commons Attribution 4.0 license, matched to weather stations.',

@@ -1,0 +1,62 @@
+import { loadKindLabels } from '../../domain/loadComponentLabels';
+import type { LoadKind } from '../../domain/loadComponents';
+import { formatNumber } from '../../units/formatQuantity';
+import type { Html } from '../html/html';
+import { renderTable, type TableRow } from '../html/table';
+import type { LineItemText } from '../lineItemText';
+import type { RoomRow } from '../roomsTable';
+import { renderDetailedName } from './annotations';
+
+function createItemRow(item: LineItemText, coolingItem?: LineItemText): TableRow {
+  const name = renderDetailedName(item.label, [item.location]);
+  if (item.load !== 'heating') return { cells: [name, '', item.arithmetic] };
+  return { cells: [name, item.arithmetic, coolingItem?.arithmetic] };
+}
+
+/** Puts the heating and sensible items of one source on one row, keeping the order of each list. */
+function createPairedRows(
+  heatingItems: readonly LineItemText[],
+  sensibleItems: readonly LineItemText[],
+): TableRow[] {
+  const rows: TableRow[] = [];
+  const remainingItems = [...sensibleItems];
+  for (const item of heatingItems) {
+    const matchIndex = remainingItems.findIndex(
+      ({ label, location }) => label === item.label && location === item.location,
+    );
+    const itemsThroughMatch = remainingItems.splice(0, matchIndex + 1);
+    const match = itemsThroughMatch.pop();
+    rows.push(
+      ...itemsThroughMatch.map((unpaired) => createItemRow(unpaired)),
+      createItemRow(item, match),
+    );
+  }
+  return [...rows, ...remainingItems.map((unpaired) => createItemRow(unpaired))];
+}
+
+/** Renders the arithmetic of `items`, which add up to the loads of `row`. */
+export function renderLineItemTable(
+  items: readonly LineItemText[],
+  row: RoomRow,
+  unit: string,
+): Html {
+  const selectItems = (load: LoadKind): LineItemText[] =>
+    items.filter((item) => item.load === load);
+  const formatTotal = (load: LoadKind): string => `${formatNumber(row[load], 0)} ${unit}`;
+  return renderTable(
+    [
+      { label: `Line items: ${row.name}`, widthPercent: 34 },
+      { label: loadKindLabels.heating.label, isNumeric: true, widthPercent: 32 },
+      { label: 'Cooling', isNumeric: true },
+    ],
+    [
+      ...createPairedRows(selectItems('heating'), selectItems('sensible')),
+      {
+        cells: ['Heating and sensible cooling', formatTotal('heating'), formatTotal('sensible')],
+        kind: 'total',
+      },
+      ...selectItems('latent').map((item) => createItemRow(item)),
+      { cells: [loadKindLabels.latent.label, '', formatTotal('latent')], kind: 'total' },
+    ],
+  );
+}
