@@ -10,6 +10,8 @@ const userMessagesByCode = {
   invalidData: 'This file holds data that is not valid, so none of it was imported.',
   unresolvedConflict:
     'Something in this file differs from the copy on this device. Open the file again to choose which to keep.',
+  unsavedEdits:
+    'Nothing was imported, because your last change is not saved yet. Free some space and try again.',
   importFailed:
     'Nothing was imported, because it could not be saved. Free some space and try again.',
   importUnfinished:
@@ -21,12 +23,22 @@ const userMessagesByCode = {
 
 export type ArchiveErrorCode = keyof typeof userMessagesByCode;
 
+const faultCodes: readonly ArchiveErrorCode[] = [
+  'cannotRead',
+  'importFailed',
+  'importUnfinished',
+  'unreadableProject',
+  'exportFailed',
+];
+
 /** Every archive operation rejects with this. Only `importUnfinished` follows a change of data. */
 export class ArchiveError extends Error {
   override name = 'ArchiveError';
 
   /** Names the cause and what to do next, in the user's words. */
   readonly userMessage: string;
+  /** True when a check refused the operation, and false for a fault that is worth reporting. */
+  readonly isRefusal: boolean;
 
   constructor(
     readonly code: ArchiveErrorCode,
@@ -35,6 +47,7 @@ export class ArchiveError extends Error {
   ) {
     super(message, options);
     this.userMessage = userMessagesByCode[code];
+    this.isRefusal = !faultCodes.includes(code);
   }
 }
 

@@ -5,7 +5,7 @@ import { readArchive } from './archiveReader';
 import { exportArchive, type ExportOptions, type ExportResult } from './exportArchive';
 import { importArchive, type ImportOptions, type ImportResult } from './importArchive';
 import { inspectArchive, type ArchivePreview } from './inspectArchive';
-import { hasPendingImport } from './pendingImport';
+import { hasPendingImport, settlePendingImport } from './pendingImport';
 import type { ProgressListener } from './progress';
 
 /** Project files and backups. The operations on files reject only with `ArchiveError`. */
@@ -18,6 +18,8 @@ export interface ArchiveService {
   importFile(uri: string, options: ImportOptions): Promise<ImportResult>;
   /** True while an import has committed and its photos or preferences could not yet be applied. */
   hasUnfinishedImport(): Promise<boolean>;
+  /** Applies what an unfinished import has left. Does nothing when there is none. */
+  finishImport(): Promise<void>;
 }
 
 export function createArchiveService(context: StorageContext): ArchiveService {
@@ -42,5 +44,10 @@ export function createArchiveService(context: StorageContext): ArchiveService {
         readArchive(context.fileStore, uri, (archive) => importArchive(context, archive, options)),
       ),
     hasUnfinishedImport: () => enqueueTask(() => hasPendingImport(context)),
+    finishImport: () =>
+      runOperation('importUnfinished', async () => {
+        await settlePendingImport(context);
+        context.notifier.notify('equipment');
+      }),
   };
 }

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollPage } from '../../components/ScrollPage';
+import { Section } from '../../components/Section';
+import { useStackNavigation } from '../../components/useStackNavigation';
+import {
+  dataCredits,
+  getWeatherLicenseParagraphs,
+  type DataCredit,
+} from '../../catalog/dataCredits';
+
+const designCredits: readonly DataCredit[] = [
+  {
+    title: 'Inter typeface',
+    text: 'By the Inter Project Authors, under the SIL Open Font License 1.1.',
+  },
+  {
+    title: 'Material Design Icons',
+    text: 'By Pictogrammers, under the Apache License 2.0.',
+  },
+];
+
+const creditGroups = [
+  { heading: 'Data', credits: dataCredits },
+  { heading: 'Type and icons', credits: designCredits },
+];
+
+export function CreditsScreen(): ReactElement {
+  const navigation = useStackNavigation();
+  return (
+    <Column fills>
+      <ScreenHeader title="Data credits" onBack={navigation.goBack} />
+      <ScrollPage isForm>
+        {creditGroups.map(({ heading, credits }) => (
+          <Section key={heading} title={heading}>
+            <RowGroup>
+              {credits.map(({ title, text }) => (
+                <ListRow key={title} title={title} subtitle={text} />
+              ))}
+            </RowGroup>
+          </Section>
+        ))}
+        <Section title="Weather data license">
+          <Card>
+            {getWeatherLicenseParagraphs().map((paragraph) => (
+              <AppText key={paragraph} variant="secondary">
+                {paragraph}
+              </AppText>
+            ))}
+          </Card>
+        </Section>
+      </ScrollPage>
+    </Column>
+  );
+}
