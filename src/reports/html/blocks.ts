@@ -33,10 +33,19 @@ export function renderSubsection(title: HtmlContent, content: HtmlContent): Html
   </div>`;
 }
 
+/** Joins `phrases` with dots, and wraps between phrases rather than inside one. */
+export function renderPhrases(phrases: readonly string[]): HtmlContent {
+  return phrases.map((phrase, index) => {
+    const separator = index < phrases.length - 1 ? ' ·' : '';
+    return [html`<span class="phrase">${phrase}${separator}</span>`, ' '];
+  });
+}
+
 /** Renders the document's heading. Empty `details` are left out. */
 export function renderTitle(title: string, details: readonly (string | undefined)[]): Html {
+  const phrases = details.filter((detail): detail is string => Boolean(detail));
   return html`<h1>${title}</h1>
-    <p class="subtitle">${details.filter(Boolean).join(' · ')}</p>`;
+    <p class="subtitle">${renderPhrases(phrases)}</p>`;
 }
 
 /** Renders secondary text on a line of its own, as under a name in a table cell. */
@@ -44,19 +53,25 @@ export function renderNote(content: HtmlContent): Html {
   return html`<div class="note">${content}</div>`;
 }
 
-/** Renders one label and its value per row. */
-export function renderFacts(facts: readonly Fact[]): Html {
-  const rows = facts.map(
-    ({ label, value, note }) =>
+function renderFact({ label, value, note }: Fact): Html {
+  return html`<tbody class="unbroken">
+    <tr>
+      <th scope="row">${label}</th>
+      <td>${value}</td>
+    </tr>
+    ${
+      note &&
       html`<tr>
-        <th scope="row">${label}</th>
-        <td>${value}${note && renderNote(note)}</td>
-      </tr>`,
-  );
+        <td class="note" colspan="2">${note}</td>
+      </tr>`
+    }
+  </tbody>`;
+}
+
+/** Renders one label and its value per row, with any note under both. */
+export function renderFacts(facts: readonly Fact[]): Html {
   return html`<table class="facts">
-    <tbody>
-      ${rows}
-    </tbody>
+    ${facts.map(renderFact)}
   </table>`;
 }
 

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 import type { Company } from '../../domain/settings';
+import { renderPhrases } from './blocks';
 import { html, type Html } from './html';
 
 export interface Letterhead {
@@ -10,9 +11,9 @@ export interface Letterhead {
   date: Date;
 }
 
-/** Returns the contact lines and the license number as one line. */
-export function formatCompanyDetails({ lines, licenseNumber }: Company): string {
-  return [...lines, licenseNumber && `License ${licenseNumber}`].filter(Boolean).join(' · ');
+/** Returns the contact lines, then the license number. */
+export function listCompanyDetails({ lines, licenseNumber }: Company): string[] {
+  return licenseNumber ? [...lines, `License ${licenseNumber}`] : lines;
 }
 
 export function formatDocumentDate(date: Date): string {
@@ -28,7 +29,7 @@ export function renderCompanyHeader(
     ${logoDataUri && html`<img class="logo" alt="Logo" src="${logoDataUri}" />`}
     <div class="company">
       <div class="company-name">${company.name}</div>
-      <div>${formatCompanyDetails(company)}</div>
+      <div>${renderPhrases(listCompanyDetails(company))}</div>
     </div>
     <div class="document-kind">
       <div class="overline">${documentKind}</div>

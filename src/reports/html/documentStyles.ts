@@ -48,6 +48,7 @@ section { margin-top: 26px; }
 ul { margin: 0; padding-left: 16px; }
 figure svg, figure img { display: block; max-width: 100%; height: auto; }
 .unbroken, tr { page-break-inside: avoid; }
+.phrase { display: inline-block; }
 .subsection { margin-top: 16px; }
 .subtitle { margin: 4px 0 14px; font-size: 12.5px; color: ${colors.secondaryText}; }
 .description { margin-bottom: 8px; color: ${colors.secondaryText}; }
@@ -77,6 +78,8 @@ tr.total { page-break-before: avoid; }
 tr.total > * { font-weight: 800; color: ${colors.title}; border-top: 1.5px solid ${colors.title}; border-bottom: 0; }
 .facts th { font-weight: 500; white-space: nowrap; color: ${colors.secondaryText}; }
 .facts td { font-weight: 700; text-align: right; white-space: pre-line; }
+.facts tr:not(:last-child) > * { padding-bottom: 0; border-bottom: 0; }
+.facts td.note { padding: 0 0 4px; font-weight: 500; }
 
 .columns, .tiles { display: flex; }
 .columns > *, .tile { flex: 1; min-width: 0; }
@@ -99,9 +102,9 @@ ${NARROW_SCREEN_QUERY} {
   main { padding: 20px 16px; border: 0; border-radius: 0; }
   header, .tiles { flex-wrap: wrap; }
   .document-kind { width: 100%; margin: 10px 0 0; text-align: left; }
-  .table-frame table { min-width: 560px; }
+  .table-frame { overflow-wrap: break-word; }
   .columns { display: block; }
-  .columns > * + * { margin: 12px 0 0; }
+  .columns > * + * { margin: 20px 0 0; }
   .tiles { gap: 8px; }
   .tile { flex-basis: 40%; }
   .tile + .tile { margin-left: 0; }

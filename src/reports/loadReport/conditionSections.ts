@@ -9,13 +9,12 @@ import { createPlanReviewFacts } from './planReviewFacts';
 
 /** Renders the design conditions beside the table that a plans examiner copies from. */
 export function renderConditionSections(result: CalculatedProject, unitSystem: UnitSystem): Html {
-  const { stationName, id } = result.city;
   const conditions = renderSection('Design conditions', [
     renderFacts(createDesignConditionRows(result, unitSystem)),
-    renderTableNote(`Weather station ${id}, ${stationName}. Source: ${weatherCredit.text}`),
+    renderTableNote(`Weather station ${result.city.id}. Source: ${weatherCredit.text}`),
   ]);
   const planReview = renderSection(
-    'Facts for plan review',
+    `Facts for plan review${result.draftReasons.length > 0 ? ' (draft)' : ''}`,
     renderFacts(createPlanReviewFacts(result, unitSystem)),
   );
   return html`<div class="paired-sections">${renderColumns([conditions, planReview])}</div>`;

@@ -7,10 +7,15 @@ import type { LineItemText } from '../lineItemText';
 import type { RoomRow } from '../roomsTable';
 import { renderDetailedName } from './annotations';
 
+/** The column headings carry the unit, so each cell ends with the bare result. */
+function formatCell(item: LineItemText | undefined): string | undefined {
+  return item?.arithmetic.slice(0, item.arithmetic.lastIndexOf(' '));
+}
+
 function createItemRow(item: LineItemText, coolingItem?: LineItemText): TableRow {
   const name = renderDetailedName(item.label, [item.location]);
-  if (item.load !== 'heating') return { cells: [name, '', item.arithmetic] };
-  return { cells: [name, item.arithmetic, coolingItem?.arithmetic] };
+  if (item.load !== 'heating') return { cells: [name, '', formatCell(item)] };
+  return { cells: [name, formatCell(item), formatCell(coolingItem)] };
 }
 
 /** Puts the heating and sensible items of one source on one row, keeping the order of each list. */
@@ -42,12 +47,12 @@ export function renderLineItemTable(
 ): Html {
   const selectItems = (load: LoadKind): LineItemText[] =>
     items.filter((item) => item.load === load);
-  const formatTotal = (load: LoadKind): string => `${formatNumber(row[load], 0)} ${unit}`;
+  const formatTotal = (load: LoadKind): string => formatNumber(row[load], 0);
   return renderTable(
     [
       { label: `Line items: ${row.name}`, widthPercent: 34 },
-      { label: loadKindLabels.heating.label, isNumeric: true, widthPercent: 32 },
-      { label: 'Cooling', isNumeric: true },
+      { label: `Heating, ${unit}`, isNumeric: true, widthPercent: 30.5 },
+      { label: `Cooling, ${unit}`, isNumeric: true },
     ],
     [
       ...createPairedRows(selectItems('heating'), selectItems('sensible')),

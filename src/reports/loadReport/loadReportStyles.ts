@@ -30,7 +30,7 @@ export const loadReportStyles = `
 .room-loads td, .room-loads tbody th { padding-top: 3px; padding-bottom: 3px; vertical-align: middle; }
 .room-loads .bar-cell { display: flex; align-items: center; }
 .room-loads .bar-cell b { flex: none; width: 62px; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
-
+.room-loads thead th:nth-child(3), .room-loads td:nth-child(3) { padding-left: 26px; }
 .track { flex: 1; background: ${colors.divider}; border-radius: 4px; }
 .bar { height: 7px; border-radius: 4px; }
 
@@ -42,6 +42,9 @@ export const loadReportStyles = `
 .room-table { margin-top: 6px; }
 .room-table table { font-size: 10.5px; }
 .room-table td, .room-table th { padding-top: 2px; padding-bottom: 2px; }
+.line-items { margin-top: 10px; }
+.line-items table { table-layout: fixed; }
+.line-items thead th { overflow-wrap: anywhere; }
 .line-items td.numeric { white-space: normal; font-variant-numeric: normal; }
 .line-items .total > * { padding-bottom: 8px; }
 .method p { margin-bottom: 4px; font-size: 11px; }
@@ -52,7 +55,7 @@ ${NARROW_SCREEN_QUERY} {
   .key-figure { flex-basis: 50%; padding: 6px 0 6px 14px; }
   .key-figure + .key-figure { border-left: 0; }
   .key-figure b { font-size: 22px; }
-  .room-loads .table-frame table { min-width: 0; }
+  .line-items table { min-width: 640px; }
   .room-loads .bar-cell b { margin-left: auto; }
   .room-loads thead th { text-align: right; }
   .room-loads thead th:first-child { text-align: left; }

@@ -14,9 +14,6 @@ import { describeOptionalQuantity, renderDetailedName } from './annotations';
 import { renderLineItemTable } from './lineItemTable';
 import { renderSurfaceTable } from './surfaceTable';
 
-/** More line items than this need over half a page, so their table may start anywhere. */
-const MAX_UNBROKEN_ITEM_COUNT = 48;
-
 function renderRoomInputs(project: Project, room: Room, unitSystem: UnitSystem): Html {
   const heading = renderDetailedName(room.name, [
     formatQuantity(room.floorAreaFt2, 'area', unitSystem),
@@ -68,21 +65,23 @@ export function renderRoomDetailSection(
   const itemsByRow = rows.map((row) => listExportedLineItems(result, row, unitSystem));
   const roomInputs = project.rooms.map((room) => renderRoomInputs(project, room, unitSystem));
   const itemTables = itemsByRow.map((items, index) => {
-    const breakClass = items.length > MAX_UNBROKEN_ITEM_COUNT ? '' : 'unbroken';
     const table = renderLineItemTable(items, getRow(rows, index), totals.unit);
-    return html`<div class="room-table line-items ${breakClass}">${table}</div>`;
+    return html`<div class="room-table line-items">${table}</div>`;
   });
+  // WebKit does not repeat a table's header on the next page, so each room stays on one page.
   const rooms =
     project.mode === 'block'
       ? [roomInputs, itemTables]
-      : roomInputs.map((inputs, index) => [inputs, itemTables[index]]);
+      : roomInputs.map(
+          (inputs, index) => html`<div class="unbroken">${inputs}${itemTables[index]}</div>`,
+        );
 
   const introduction = renderSection(
     'Surfaces, openings and line items',
     renderFormulaKey(itemsByRow.flat()),
     {
       description:
-        'Each load is the sum of its line items, and each line item is the product of its factors. A product can differ by 1 from its result, so that every column adds up.',
+        'Each load is the sum of its line items, and each line item is the product of its factors. Results are rounded so that every column adds up, which can move one by 1.',
     },
   );
   return html`${introduction}${rooms}`;

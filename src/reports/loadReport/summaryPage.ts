@@ -20,8 +20,8 @@ import { renderDonutFigure } from './donutFigure';
 import { renderKeyFigures } from './keyFigures';
 import { USER_ENTERED_NOTE } from './annotations';
 
-/** As many as fit on page 1 of a draft on Letter paper. */
-const MAX_ROOM_BAR_COUNT = 12;
+/** As many as fit on page 1 of Letter paper. A draft's notice takes the space of three. */
+const maxBarCounts = { final: 12, draft: 9 };
 
 function renderDraftNotice(
   { draftReasons }: CalculatedProject,
@@ -68,17 +68,15 @@ function renderBarCell(load: number, fraction: number, color: string): Html {
   </div>`;
 }
 
-function renderRoomLoads({ rows, totals, airflowUnit }: RoomsTable): Html {
-  const tableRows = createRoomBars(rows, MAX_ROOM_BAR_COUNT).map(
-    ({ room, fractions }): TableRow => ({
-      cells: [
-        room.name,
-        renderBarCell(room.heating, fractions.heating, colors.heatingGraphic),
-        renderBarCell(room.sensible, fractions.sensible, colors.coolingGraphic),
-        html`<b>${formatNumber(room.coolingAirflow, 0)}</b>`,
-      ],
-    }),
-  );
+function renderRoomLoads({ rows, totals, airflowUnit }: RoomsTable, maxBarCount: number): Html {
+  const tableRows = createRoomBars(rows, maxBarCount).map(({ room, fractions }): TableRow => ({
+    cells: [
+      room.name,
+      renderBarCell(room.heating, fractions.heating, colors.heatingGraphic),
+      renderBarCell(room.sensible, fractions.sensible, colors.coolingGraphic),
+      html`<b>${formatNumber(room.coolingAirflow, 0)}</b>`,
+    ],
+  }));
   const columns = [
     { label: html`<span class="overline">Room</span>`, widthPercent: 24 },
     {
@@ -102,6 +100,7 @@ export function renderSummaryPage(
 ): Html {
   const { project, city, loads } = result;
   const { frontOrientation } = project;
+  const maxBarCount = maxBarCounts[result.draftReasons.length > 0 ? 'draft' : 'final'];
   const roomCount = roomsTable.rows.length;
   const title = renderTitle(project.name, [
     project.client,
@@ -117,10 +116,10 @@ export function renderSummaryPage(
     ${renderTiles(createConditionTiles(result, roomsTable, unitSystem))}
     ${renderTiles(createChecksumRows(loads, unitSystem))}
     <div class="donuts">${renderColumns(donuts)}</div>
-    ${renderRoomLoads(roomsTable)}
+    ${renderRoomLoads(roomsTable, maxBarCount)}
     <p class="note summary-footer">
       Slices run clockwise from the top.
-      ${roomCount > MAX_ROOM_BAR_COUNT && `These are the ${MAX_ROOM_BAR_COUNT} largest of ${roomCount} room loads.`}
+      ${roomCount > maxBarCount && `These are the ${maxBarCount} largest of ${roomCount} room loads.`}
       All figures, inputs, method and limits follow.
       ${createAssumptionRows(project).length > 0 && 'Inputs marked “Assumed” are typical values that were not confirmed for this house.'}
     </p>

@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import type { Company } from '../../../domain/settings';
-import { formatCompanyDetails, formatDocumentDate } from '../../../reports/html/companyHeader';
+import { formatDocumentDate, listCompanyDetails } from '../../../reports/html/companyHeader';
 import { logoLimitsPx } from '../../../reports/html/documentStyles';
 import { LOAD_REPORT_KIND } from '../../../reports/loadReport/reportMessage';
 import { useServices } from '../../../store/AppContext';
@@ -23,7 +23,7 @@ export function HeaderPreview({ company }: { company: Company }): ReactElement {
   const [logoAspectRatio, setLogoAspectRatio] = useState(1);
   const maxLogoWidth = isTablet ? logoLimitsPx.width : logoLimitsPx.width / 2;
   const logoWidth = Math.min(maxLogoWidth, logoLimitsPx.height * logoAspectRatio);
-  const details = formatCompanyDetails(company);
+  const details = listCompanyDetails(company).join(' · ');
   const isEmpty = company.name === '' && details === '';
 
   return (
