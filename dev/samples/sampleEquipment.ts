@@ -5,7 +5,7 @@ import type { Equipment, MaintenanceEntry } from '../../src/domain/equipment';
 
 type SampleUnit = Omit<Equipment, 'photoFileNames' | 'createdAt' | 'updatedAt'>;
 
-const alderStreet = { projectId: 'sample-alder', site: '14 Alder Street' };
+const alderStreet = { site: '14 Alder Street' };
 
 /** Five units, dated from `now` so that one is always overdue and one due soon. */
 export function createSampleEquipment(now: Date): Equipment[] {
