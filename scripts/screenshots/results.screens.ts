@@ -1,0 +1,84 @@
+import type { Page } from '@playwright/test';
+
+import type { Seed } from '../../dev/seedStorage';
+import type { Project } from '../../src/domain/project';
+import {
+  launchApp,
+  openProject,
+  openSection,
+  pressControl,
+  test,
+} from '../../test/browser/support/preview';
+import { createHouse } from '../../test/support/createHouse';
+import { captureScreen, scrollToText } from './captureScreen';
+
+const DENVER_CITY_ID = '725650';
+const LONG_ROOM_NAME = 'Upstairs guest bedroom over the attached garage, with its closet';
+
+async function openResults(page: Page, project: Project, settings?: Seed['settings']) {
+  await launchApp(page, { projects: [project], settings });
+  await openProject(page, project.name);
+  await openSection(page, 'Results');
+}
+
+async function captureTab(page: Page, tab: string, name: string) {
+  await page.getByRole('tab', { name: tab }).click();
+  await captureScreen(page, name);
+}
+
+test('results of a complete house', async ({ page }) => {
+  await openResults(page, { ...createHouse(), people: 7, localConditions: { dailyRangeF: 22 } });
+  await captureScreen(page, 'results-summary');
+  await scrollToText(page, 'In this calculation');
+  await captureScreen(page, 'results-summary-conditions');
+  await page.getByRole('tab', { name: 'Breakdown' }).click();
+  await pressControl(page, 'Parts of Opaque');
+  await captureScreen(page, 'results-breakdown');
+  await pressControl(page, /^Walls, heating:/);
+  await captureScreen(page, 'results-line-items-long');
+  await pressControl(page, 'Close');
+  await captureTab(page, 'Charts', 'results-charts');
+  await scrollToText(page, 'Glass gain by hour');
+  await captureScreen(page, 'results-glass-curve');
+  await captureTab(page, 'Rooms', 'results-rooms');
+  await pressControl(page, /^Living room, latent cooling:/);
+  await captureScreen(page, 'results-line-items');
+  await pressControl(page, 'Close');
+  await page.getByRole('tab', { name: 'Summary' }).click();
+  await pressControl(page, /^Method and limits/);
+  await captureScreen(page, 'results-method');
+});
+
+test('results of 120 rooms in a dry city, in SI', async ({ page }) => {
+  const house = createHouse(120);
+  const rooms = house.rooms.map((room, index) =>
+    index === 0 ? { ...room, name: LONG_ROOM_NAME } : room,
+  );
+  const project = { ...house, rooms, cityId: DENVER_CITY_ID, includeAltitude: true };
+  await openResults(page, project, { units: 'SI' });
+  await captureTab(page, 'Breakdown', 'results-large-breakdown');
+  await captureTab(page, 'Charts', 'results-large-charts');
+  await captureTab(page, 'Rooms', 'results-large-rooms');
+});
+
+test('results of a block with no heating load', async ({ page }) => {
+  await openResults(page, {
+    ...createHouse(),
+    mode: 'block',
+    localConditions: { heatDesignF: 72 },
+    assumedInputs: ['airLeakage', 'ducts'],
+  });
+  await captureScreen(page, 'results-assumed');
+  await captureTab(page, 'Charts', 'results-no-heating');
+  await captureTab(page, 'Rooms', 'results-block');
+});
+
+test('results without a city', async ({ page }) => {
+  await openResults(page, { ...createHouse(), cityId: undefined });
+  await captureScreen(page, 'results-no-city');
+});
+
+test('results without rooms', async ({ page }) => {
+  await openResults(page, createHouse(0));
+  await captureScreen(page, 'results-no-rooms');
+});
