@@ -9,10 +9,9 @@ import {
   pressControl,
   test,
 } from '../../test/browser/support/preview';
-import { createHouse } from '../../test/support/createHouse';
+import { createHouse, DENVER_CITY_ID } from '../../test/support/createHouse';
 import { captureScreen, scrollToText } from './captureScreen';
 
-const DENVER_CITY_ID = '725650';
 const LONG_ROOM_NAME = 'Upstairs guest bedroom over the attached garage, with its closet';
 
 async function openResults(page: Page, project: Project, settings?: Seed['settings']) {
@@ -81,4 +80,30 @@ test('results without a city', async ({ page }) => {
 test('results without rooms', async ({ page }) => {
   await openResults(page, createHouse(0));
   await captureScreen(page, 'results-no-rooms');
+});
+
+test('a draft and its questions', async ({ page }) => {
+  const house = createHouse(4);
+  await openResults(page, {
+    ...house,
+    cityId: DENVER_CITY_ID,
+    tightness: undefined,
+    applianceBtuh: undefined,
+    rooms: house.rooms.map((room) => ({
+      ...room,
+      surfaces: room.surfaces.filter((surface) => surface.envelopeTypeId !== 'slab'),
+    })),
+  });
+  await captureScreen(page, 'results-draft-notice');
+  await pressControl(page, 'Finish the draft');
+  await captureScreen(page, 'results-draft');
+  await scrollToText(page, 'Altitude');
+  await captureScreen(page, 'results-draft-altitude');
+  await pressControl(page, 'There is living space below');
+  await pressControl(page, 'Tightness');
+  await pressControl(page, 'Average');
+  await pressControl(page, /^Typical ·/);
+  await pressControl(page, 'Altitude: Include (recommended)');
+  await scrollToText(page, 'All answered');
+  await captureScreen(page, 'results-draft-answered');
 });

@@ -1,13 +1,12 @@
 import { calculateValidProject } from '../../test/support/calculateValidProject';
 import { createCheckHouse } from '../../test/support/createCheckHouse';
-import { COLUMBUS_CITY_ID, createHouse } from '../../test/support/createHouse';
+import { COLUMBUS_CITY_ID, createHouse, DENVER_CITY_ID } from '../../test/support/createHouse';
 import { createBlankProject, type Project } from '../domain/project';
 import { defaultSettings } from '../domain/settings';
 import { calculateProject } from './calculateProject';
 import { describeDraftReason, describeLoadEffect } from './draftReasonText';
 
 /** 5,430 ft. */
-const DENVER_CITY_ID = '725650';
 
 const { envelopeTypes, rooms } = createCheckHouse({ surface: { openings: [] } });
 const oneWallProject: Project = {

@@ -20,8 +20,9 @@ export function describeGlassPeakOption(
   unitSystem: UnitSystem,
 ): string {
   const { excursionBtuh } = loads.glassCurve;
-  if (excursionBtuh === 0) return 'The daily average covers the sunniest hour, so it adds nothing.';
+  if (excursionBtuh === 0)
+    return 'The sunniest hour is within 30% of the daily average, so it adds nothing.';
   const excursion = formatQuantity(excursionBtuh, 'heatFlow', unitSystem);
   const effect = describeLoadEffect(calculateGlassPeakEffect(input, loads), unitSystem);
-  return `The sunniest hour is ${excursion} beyond what the daily average covers. Including it ${effect}.`;
+  return `The sunniest hour is ${excursion} more than the daily average + 30%. Including it ${effect}.`;
 }

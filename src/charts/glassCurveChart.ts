@@ -11,6 +11,7 @@ const HOURS_BETWEEN_TICKS = 2;
 export const glassCurveLabels = {
   title: 'Glass gain by hour',
   curve: 'Hourly gain',
+  peak: 'Sunniest hour',
   mean: 'Daily average',
   limit: 'Average + 30%',
 };
@@ -43,8 +44,8 @@ function summarizeCurve(curve: GlassCurve, peakHour: number, unitSystem: UnitSys
   const formatLoad = (btuh: number): string => formatQuantity(btuh, 'heatFlow', unitSystem);
   const peak = `Gain through the glass peaks at ${formatLoad(curve.peakBtuh)} at ${formatHour(peakHour).toLowerCase()}`;
   return curve.excursionBtuh > 0
-    ? `${peak}, ${formatLoad(curve.excursionBtuh)} more than the daily average covers.`
-    : `${peak}, which the daily average covers.`;
+    ? `${peak}, ${formatLoad(curve.excursionBtuh)} more than its daily average + 30%.`
+    : `${peak}, within 30% of its daily average.`;
 }
 
 export function createGlassCurveChart(

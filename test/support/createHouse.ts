@@ -8,6 +8,8 @@ import { defaultSettings } from '../../src/domain/settings';
 
 /** Columbus, OH: 10 °F in winter, 89 °F in summer, 817 ft. */
 export const COLUMBUS_CITY_ID = '724280';
+/** Denver, CO: high and dry. */
+export const DENVER_CITY_ID = '725650';
 
 const CEILING_HEIGHT_FT = 8;
 

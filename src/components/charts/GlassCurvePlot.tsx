@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Text, type LineProps } from 'react-native-svg';
 
 import type { GlassCurve } from '../../calculation/glassCurve';
 import { createGlassCurveChart, glassCurveLabels } from '../../charts/glassCurveChart';
@@ -14,6 +14,7 @@ import { Grid } from '../Grid';
 import { LegendItem } from './LegendItem';
 
 const HEIGHT = 210;
+const MIN_LEGEND_ITEM_WIDTH = 210;
 const margins = { left: 54, top: 10, right: 8, bottom: 26 };
 
 interface GlassCurvePlotProps {
@@ -23,11 +24,12 @@ interface GlassCurvePlotProps {
 
 /** The hourly gain through glass against its daily average. Its caption is the text equivalent. */
 export function GlassCurvePlot({ curve, width }: GlassCurvePlotProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const isLegendInline = width > 2 * MIN_LEGEND_ITEM_WIDTH * fontScale;
   const unitSystem = useUnitSystem();
   const plot = { ...margins, right: width - margins.right, bottom: HEIGHT - margins.bottom };
   const chart = createGlassCurveChart(curve, plot, unitSystem);
-  const getLevel = (y: number): object => ({ x1: plot.left, x2: plot.right, y1: y, y2: y });
+  const getLevel = (y: number): LineProps => ({ x1: plot.left, x2: plot.right, y1: y, y2: y });
   const formatLoad = (btuh: number): string => formatQuantity(btuh, 'heatFlow', unitSystem);
   return (
     <Column gap="md">
@@ -60,10 +62,10 @@ export function GlassCurvePlot({ curve, width }: GlassCurvePlotProps): ReactElem
           </G>
         </Svg>
       </View>
-      <Grid minItemWidth={210} gap="sm">
+      <Grid minItemWidth={MIN_LEGEND_ITEM_WIDTH} gap={isLegendInline ? 'xxl' : 'sm'}>
         <LegendItem
           color={colors.coolingGraphic}
-          label="Sunniest hour"
+          label={glassCurveLabels.peak}
           value={formatLoad(curve.peakBtuh)}
         />
         <LegendItem

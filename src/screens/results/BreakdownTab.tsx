@@ -49,6 +49,7 @@ export function BreakdownTab({ result }: { result: CalculatedProject }): ReactEl
         <FigureRow
           {...{ columns, variant, isStacked }}
           name={row.label}
+          detail={isWide && variant === 'cell' ? row.help : undefined}
           values={row}
           expansion={row.parts.length > 0 ? expansion : undefined}
           onPressFigure={(column) => explainRow(row, column)}

@@ -6,49 +6,48 @@ import { Grid } from '../../components/Grid';
 import { StatTile } from '../../components/StatTile';
 import { figureColumns } from '../../reports/figureColumns';
 import { useUnitSystem } from '../../store/AppContext';
-import { formatQuantityParts, type QuantityParts } from '../../units/formatQuantity';
+import type { ColorRole } from '../../theme/colors';
+import { formatQuantityParts } from '../../units/formatQuantity';
 import type { QuantityKind } from '../../units/quantityKinds';
+import { useIsWide } from './useContentWidth';
 
 export function ChecksumTiles({ loads }: { loads: LoadResult }): ReactElement {
   const unitSystem = useUnitSystem();
-  const { checksums, totals } = loads;
-  const format = (value: number, kind: QuantityKind): QuantityParts =>
-    formatQuantityParts(value, kind, unitSystem);
+  const isWide = useIsWide();
+  const { heatingBtuhPerFt2, coolingBtuhPerFt2, ft2PerTon } = loads.checksums;
+  const { heatingCfm, coolingCfm } = loads.totals;
+
+  function renderTile(
+    label: string,
+    value: number | undefined,
+    kind: QuantityKind,
+    color?: ColorRole,
+  ): ReactElement | null {
+    if (value === undefined) return null;
+    return <StatTile {...{ label, color }} {...formatQuantityParts(value, kind, unitSystem)} />;
+  }
+
+  const areaPerCapacityLabel = unitSystem === 'IP' ? 'Area per ton' : 'Area per kW';
+  const areaPerCapacityTile = renderTile(areaPerCapacityLabel, ft2PerTon, 'areaPerCapacity');
+  const floorAreaTile = renderTile('Floor area', loads.floorAreaFt2, 'area');
   return (
     <Column gap="md">
       <Grid>
-        <StatTile
-          label="Heating per area"
-          color="heatingText"
-          {...format(checksums.heatingBtuhPerFt2, 'heatFlowPerArea')}
-        />
-        <StatTile
-          label="Cooling per area"
-          color="coolingText"
-          {...format(checksums.coolingBtuhPerFt2, 'heatFlowPerArea')}
-        />
+        {renderTile('Heating per area', heatingBtuhPerFt2, 'heatFlowPerArea', 'heatingText')}
+        {renderTile('Cooling per area', coolingBtuhPerFt2, 'heatFlowPerArea', 'coolingText')}
+        {isWide && areaPerCapacityTile}
       </Grid>
       <Grid>
-        <StatTile
-          label={figureColumns.heatingAirflow.label}
-          color="heatingText"
-          {...format(totals.heatingCfm, 'airflow')}
-        />
-        <StatTile
-          label={figureColumns.coolingAirflow.label}
-          color="coolingText"
-          {...format(totals.coolingCfm, 'airflow')}
-        />
+        {renderTile(figureColumns.heatingAirflow.label, heatingCfm, 'airflow', 'heatingText')}
+        {renderTile(figureColumns.coolingAirflow.label, coolingCfm, 'airflow', 'coolingText')}
+        {isWide && floorAreaTile}
       </Grid>
-      <Grid>
-        <StatTile label="Floor area" {...format(loads.floorAreaFt2, 'area')} />
-        {checksums.ft2PerTon !== undefined && (
-          <StatTile
-            label={unitSystem === 'IP' ? 'Area per ton' : 'Area per kW'}
-            {...format(checksums.ft2PerTon, 'areaPerCapacity')}
-          />
-        )}
-      </Grid>
+      {!isWide && (
+        <Grid>
+          {areaPerCapacityTile}
+          {floorAreaTile}
+        </Grid>
+      )}
     </Column>
   );
 }

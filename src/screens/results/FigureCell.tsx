@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Figure } from '../../components/Figure';
 import { Touchable } from '../../components/Touchable';
 import { figureColumns, type FigureColumn } from '../../reports/figureColumns';
 import { useUnitSystem } from '../../store/AppContext';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
+import { radii, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { createStylesHook, useTheme } from '../../theme/ThemeProvider';
 import { getUnitLabel } from '../../units/conversions';
 import { formatNumber } from '../../units/formatQuantity';
@@ -54,7 +53,12 @@ export function FigureCell({
           <AppText variant="caption" color={color} maxScale={1.8}>
             {shortLabel}
           </AppText>
-          <Figure {...{ number, unit }} variant="rowTitle" unitColor="secondaryText" />
+          <AppText variant="bodySmall" weight="bold">
+            {`${number} `}
+            <AppText variant="caption" weight="medium" color="secondaryText">
+              {unit}
+            </AppText>
+          </AppText>
         </>
       ) : (
         <AppText
@@ -80,7 +84,7 @@ const useStyles = createStylesHook((colors) => ({
   tile: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET_SIZE,
-    padding: spacing.sm,
+    padding: 6,
     borderRadius: radii.inset,
     backgroundColor: colors.inset,
   },

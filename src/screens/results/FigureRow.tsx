@@ -41,15 +41,32 @@ export function FigureRow<Key extends FigureColumn>({
   const styles = useStyles();
   const nameStyle = isStacked ? styles.stackedName : styles.name;
   const nameText = (
-    <Column style={[styles.nameText, variant === 'part' && !isStacked && styles.indented]}>
-      <AppText variant="bodySmall" weight={nameWeights[variant]} numberOfLines={2}>
+    <Column
+      style={[
+        styles.nameText,
+        isStacked && styles.inlineNameText,
+        variant === 'part' && styles.indented,
+      ]}
+    >
+      <AppText
+        variant="bodySmall"
+        weight={nameWeights[variant]}
+        numberOfLines={2}
+        style={styles.shrinks}
+      >
         {name}
       </AppText>
       {detail ? <AppText variant="secondary">{detail}</AppText> : null}
     </Column>
   );
   return (
-    <View style={[styles.row, isStacked && styles.stackedRow, variant === 'total' && styles.total]}>
+    <View
+      style={[
+        styles.row,
+        isStacked && styles.stackedRow,
+        variant === 'total' && !isStacked && styles.total,
+      ]}
+    >
       {expansion ? (
         <Touchable
           label={`Parts of ${name}`}
@@ -84,6 +101,14 @@ const useStyles = createStylesHook((colors) => ({
   name: { flex: NAME_COLUMN_FLEX, flexDirection: 'row', alignItems: 'center' },
   stackedName: { width: '100%', flexDirection: 'row', alignItems: 'center' },
   toggle: { minHeight: TOUCH_TARGET_SIZE },
-  nameText: { flexShrink: 1, paddingVertical: spacing.xs },
+  nameText: { flexShrink: 1, paddingVertical: 6 },
+  inlineNameText: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    paddingVertical: 0,
+  },
+  shrinks: { flexShrink: 1 },
   indented: { paddingLeft: spacing.lg },
 }));

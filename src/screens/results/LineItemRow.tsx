@@ -7,13 +7,20 @@ import type { LineItemText } from '../../reports/lineItemText';
 import { spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/ThemeProvider';
 
+/** Lets a long product wrap only before an operator, never between a number and its unit. */
+function joinTerms(arithmetic: string): string {
+  return arithmetic.replace(/ (?![×÷−=] )/g, '\u00A0');
+}
+
 interface LineItemRowProps {
   item: LineItemText;
   /** Set where sensible and latent items share a list. */
   marksLatent: boolean;
+  /** False where the item above has the same formula. */
+  showsFormula: boolean;
 }
 
-export function LineItemRow({ item, marksLatent }: LineItemRowProps): ReactElement {
+export function LineItemRow({ item, marksLatent, showsFormula }: LineItemRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Column accessible style={styles.row}>
@@ -28,9 +35,9 @@ export function LineItemRow({ item, marksLatent }: LineItemRowProps): ReactEleme
         ) : null}
       </Row>
       <AppText weight="semibold" color={item.load === 'heating' ? 'heatingText' : 'coolingText'}>
-        {item.arithmetic}
+        {joinTerms(item.arithmetic)}
       </AppText>
-      {item.formula ? <AppText variant="secondary">{item.formula}</AppText> : null}
+      {showsFormula && item.formula ? <AppText variant="secondary">{item.formula}</AppText> : null}
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -38,7 +38,12 @@ export function LineItemSheet({ explanation, onDismiss }: LineItemSheetProps): R
   const unit = getUnitLabel(kind, useUnitSystem());
   const number = formatNumber(value, 0);
   const isLong = items.length > MAX_SHORT_ITEM_COUNT;
-  const marksLatent = column === 'cooling';
+
+  function renderItem({ item, index }: { item: LineItemText; index: number }): ReactElement {
+    const showsFormula = item.formula !== items[index - 1]?.formula;
+    return <LineItemRow {...{ item, showsFormula }} marksLatent={column === 'cooling'} />;
+  }
+
   const total = (
     <Card
       accessible
@@ -62,14 +67,11 @@ export function LineItemSheet({ explanation, onDismiss }: LineItemSheetProps): R
       onDismiss={onDismiss}
     >
       {isLong ? (
-        <FlashList
-          data={items}
-          renderItem={({ item }) => <LineItemRow {...{ item, marksLatent }} />}
-        />
+        <FlashList data={items} renderItem={renderItem} />
       ) : (
         <Column>
           {items.map((item, index) => (
-            <LineItemRow key={index} {...{ item, marksLatent }} />
+            <Fragment key={index}>{renderItem({ item, index })}</Fragment>
           ))}
           {items.length === 0 && (
             <AppText color="secondaryText">Nothing adds to this figure.</AppText>

@@ -62,9 +62,9 @@ export function SummaryTab({ result, onShowBreakdown }: SummaryTabProps): ReactE
           <Chip label="Finish the draft" onPress={() => navigation.navigate('Draft')} />
         </Notice>
       )}
+      <ChecksumTiles loads={result.loads} />
       <Grid minItemWidth={MIN_COLUMN_WIDTH} gap="xl">
         <Column gap="xl">
-          <ChecksumTiles loads={result.loads} />
           <InputChecksSection result={result} onReview={openTarget} />
           <AssumptionsSection project={result.project} />
           <TotalsSection loads={result.loads} />
