@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { convertToCustomEnvelopeType, setEnvelopeCategory } from '../../catalog/customTypes';
-import { storeEnvelopeType } from '../../catalog/storeEnvelopeType';
 import { applyEnvelopeConstruction } from '../../catalog/typeFactories';
 import { Card } from '../../components/Card';
 import { createChoices } from '../../components/choices';
@@ -24,6 +23,7 @@ import { findRecord } from '../../domain/records';
 import { copyType } from '../../domain/typeEdits';
 import { useServices } from '../../store/AppContext';
 import { useProject } from '../../store/OpenProjectContext';
+import { storeEnvelopeType } from '../../templates/storeEnvelopeType';
 import { useRecordEditor } from '../workspace/useRecordEditor';
 import { ConstructionField } from './ConstructionField';
 import { CoolingGroupField } from './CoolingGroupField';

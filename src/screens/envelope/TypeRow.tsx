@@ -43,31 +43,44 @@ export function TypeRow({
   const figures = formatThermalFigures(type, unitSystem);
   const description = describeType(type, unitSystem);
   const spokenParts = [type.name, type.isAssumed && 'assumed', description, ...figures, usage];
+  const assumedBadge = type.isAssumed && <Badge label="Assumed" tone="warning" />;
+  const confirmChip = type.isAssumed && (
+    <Chip label="Confirm" spokenLabel={`Confirm ${type.name}`} icon="check" onPress={onConfirm} />
+  );
   return (
     <Column style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
-      <Touchable label={spokenParts.filter(Boolean).join(', ')} onPress={onOpen} style={styles.row}>
-        {isTablet && <IconTile icon={icon} />}
-        <Column fills>
-          <AppText variant="rowTitle" numberOfLines={3}>
-            {type.name}
-          </AppText>
-          <AppText variant="secondary">{description}</AppText>
-          <AppText variant="secondary" numberOfLines={1}>
-            {usage}
-          </AppText>
-        </Column>
-        <ThermalFigureColumn lines={figures} />
-        <Icon name="chevron-right" color="secondaryText" />
-      </Touchable>
-      {type.isAssumed && (
+      <Row gap="md">
+        <Touchable
+          label={spokenParts.filter(Boolean).join(', ')}
+          onPress={onOpen}
+          style={styles.row}
+        >
+          {isTablet && <IconTile icon={icon} />}
+          <Column fills>
+            <Row>
+              <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
+                {type.name}
+              </AppText>
+              {isTablet && assumedBadge}
+            </Row>
+            <AppText variant="secondary">
+              {isTablet ? `${description} · ${usage}` : description}
+            </AppText>
+            {!isTablet && (
+              <AppText variant="secondary" numberOfLines={1}>
+                {usage}
+              </AppText>
+            )}
+          </Column>
+          <ThermalFigureColumn lines={figures} />
+          <Icon name="chevron-right" color="secondaryText" />
+        </Touchable>
+        {isTablet && confirmChip}
+      </Row>
+      {!isTablet && type.isAssumed && (
         <Row wraps justify="space-between" style={styles.assumption}>
-          <Badge label="Assumed" tone="warning" />
-          <Chip
-            label="Confirm"
-            spokenLabel={`Confirm ${type.name}`}
-            icon="check"
-            onPress={onConfirm}
-          />
+          {assumedBadge}
+          {confirmChip}
         </Row>
       )}
     </Column>
@@ -93,6 +106,13 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  name: { flexShrink: 1 },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   assumption: { paddingBottom: spacing.md },
 }));

@@ -44,7 +44,7 @@ export function describeSurfaceDetails(
   rooms: readonly Room[],
 ): string | undefined {
   if (type.category === 'floor' && rooms.length > 0) {
-    return 'Another kind of floor changes what is below these rooms. A new slab edge is estimated from each room’s walls and marked as assumed.';
+    return 'Another kind of floor changes what is below these rooms. A new slab takes its edge from each room’s walls.';
   }
   const garageNames = describeRooms(type, rooms, facesGarage);
   const belowGradeNames = describeRooms(type, rooms, isBelowGrade);

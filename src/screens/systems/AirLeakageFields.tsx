@@ -16,6 +16,7 @@ import { AirChangeFields } from './AirChangeFields';
 import { AirLeakageDetails } from './AirLeakageDetails';
 import { AssumedInputRow } from './AssumedInputRow';
 import { BlowerDoorFields } from './BlowerDoorFields';
+import { MethodField } from './MethodField';
 import { getLeakageFigures } from './resultFigures';
 import { ResultStrip } from './ResultStrip';
 import { useAssumableEditor } from './useAssumableEditor';
@@ -60,7 +61,7 @@ export function AirLeakageFields(): ReactElement {
 
   return (
     <Column gap="lg">
-      <ChoiceField
+      <MethodField
         label="Find leakage from"
         help={method ? undefined : 'Not entered. With no test result, go by tightness.'}
         choices={sourceChoices}

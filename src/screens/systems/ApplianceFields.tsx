@@ -10,7 +10,7 @@ import { useAssumableEditor } from './useAssumableEditor';
 
 const presets = [
   { name: 'Typical', value: suggestedInputs.applianceBtuh },
-  { name: 'Extra fridge or freezer', value: suggestedInputs.applianceWithFreezerBtuh },
+  { name: 'With a freezer', value: suggestedInputs.applianceWithFreezerBtuh },
 ];
 
 /** The appliance allowance of the open project. */
@@ -20,7 +20,7 @@ export function ApplianceFields(): ReactElement {
     <Column gap="lg">
       <SuggestedNumberField
         label="Appliances"
-        help="Heat from the kitchen, laundry and electronics."
+        help="Heat from the kitchen, laundry and electronics. A second fridge counts as a freezer."
         placeholder="Not entered"
         isOptional
         rule={quantityRules.heatGain}

@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import { createChoices } from '../../components/choices';
 import { Column } from '../../components/Column';
 import { Disclosure } from '../../components/Disclosure';
-import { ChoiceField } from '../../components/fields/ChoiceField';
 import { bindField, narrowEditor } from '../../components/fields/editor';
 import { NumberField } from '../../components/fields/NumberField';
 import { SelectField } from '../../components/fields/SelectField';
 import { ductLocationParts, ductSpaceLabels, ductSpaces } from '../../domain/ductLabels';
-import type { OptionLabel } from '../../domain/optionLabel';
 import { quantityRules } from '../../domain/quantityRules';
 import {
   ductMethods,
@@ -23,15 +21,20 @@ import { AssumedInputRow } from './AssumedInputRow';
 import { DuctAreaFields } from './DuctAreaFields';
 import { DuctEstimateFields } from './DuctEstimateFields';
 import { DuctOverrideFields } from './DuctOverrideFields';
+import { MethodField } from './MethodField';
 import { getDuctFigures } from './resultFigures';
 import { ResultStrip } from './ResultStrip';
 import { useAssumableEditor } from './useAssumableEditor';
 import { useInputMethod } from './useInputMethod';
 
-const methodLabels: Record<DuctMethod, string | OptionLabel> = {
-  none: { label: 'None or inside', help: 'No ducts, or all of them in heated and cooled space.' },
+const methodLabels: Record<DuctMethod, string> = {
+  none: 'None or inside',
   location: 'By location',
   percent: 'Percentage',
+};
+
+const methodHelp: Partial<Record<DuctMethod, string>> = {
+  none: 'No ducts, or all of them in heated and cooled space.',
 };
 
 /** The ducts of the open project, by any of their methods. */
@@ -59,9 +62,11 @@ export function DuctFields(): ReactElement {
 
   return (
     <Column gap="lg">
-      <ChoiceField
+      <MethodField
         label="Find duct loss from"
-        help={method ? undefined : 'Not entered. For an attic or crawlspace, go by location.'}
+        help={
+          method ? methodHelp[method] : 'Not entered. For an attic or crawlspace, go by location.'
+        }
         choices={createChoices(ductMethods, methodLabels)}
         value={method}
         onChange={changeMethod}

@@ -1,20 +1,12 @@
-import type { EnvelopeFamily, EnvelopeType } from '../domain/envelopeType';
+import { getSurfaceDefaults } from '../catalog/typeFactories';
+import type { EnvelopeType } from '../domain/envelopeType';
 import type { Project } from '../domain/project';
 import { quantityRules } from '../domain/quantityRules';
 import { findRecord, upsertRecord } from '../domain/records';
 import type { Room, Surface } from '../domain/room';
-import type { RoomLayout } from '../domain/roomLayout';
+import { getSlabEdgeFt, spacesBelow } from '../domain/roomLayout';
 import { roundToDecimals, sumValues } from '../units/rounding';
-import { getSurfaceDefaults } from './typeFactories';
-
-const spacesBelowByFamily: Partial<Record<EnvelopeFamily, RoomLayout['below']>> = {
-  slab: 'slab',
-  basementFloor: 'basementFloor',
-  floorOverVentedCrawlspace: 'ventedCrawlspace',
-  floorOverSealedCrawlspace: 'sealedCrawlspace',
-  floorOverGarage: 'garage',
-  floorOverOutdoors: 'outdoors',
-};
+import { rolesBelow } from './layoutSurfaces';
 
 /**
  * Takes the length of the room's walls, in proportion to the floor's share of the room. That
@@ -40,6 +32,9 @@ function updateFloor(project: Project, room: Room, floor: Surface, type: Envelop
     exposedPerimeterFt: undefined,
   };
   if (!asksForExposedPerimeter) return updatedFloor;
+  if (room.layout && floor.layoutPart) {
+    return { ...updatedFloor, exposedPerimeterFt: getSlabEdgeFt(room.layout) };
+  }
   const exposedPerimeterFt = estimateExposedPerimeterFt(project, room, floor);
   return { ...updatedFloor, exposedPerimeterFt, isAssumed: true };
 }
@@ -50,7 +45,7 @@ function updateRoomFloors(project: Project, room: Room, type: EnvelopeType): Roo
   const surfaces = room.surfaces.map((surface) =>
     floors.includes(surface) ? updateFloor(project, room, surface, type) : surface,
   );
-  const below = type.family && spacesBelowByFamily[type.family];
+  const below = type.family && spacesBelow.find((space) => rolesBelow[space] === type.family);
   const isLayoutFloor = floors.some((floor) => floor.layoutPart === 'below');
   return room.layout && below && isLayoutFloor
     ? { ...room, surfaces, layout: { ...room.layout, below } }
