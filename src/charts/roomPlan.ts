@@ -1,6 +1,7 @@
 import { getRow } from '../catalog/getRow';
 import type { OpeningKind } from '../domain/openingEdits';
 import { compassOrientations } from '../domain/orientation';
+import type { Opening } from '../domain/room';
 import {
   getExposedLengthFt,
   getSideLengthFt,
@@ -13,7 +14,9 @@ import type { PlotArea, Point } from './axis';
 import { createLinePath, formatPoint } from './svgPath';
 
 /** The space around the rectangle, for labels and touch targets. */
-export const PLAN_MARGIN = 42;
+const PLAN_MARGIN = 42;
+const LABEL_DISTANCE = 23;
+const MIN_TOUCH_LENGTH = 48;
 /** A narrower room is drawn at this width, so that opposite sides can be tapped separately. */
 const MIN_SIDE_LENGTH = 24;
 const MIN_GRID_SPACING = 8;
@@ -22,6 +25,8 @@ const MAX_DRAWN_OPENING_COUNT = 24;
 const MAX_OPENING_FRACTION = 0.9;
 const WINDOW_THICKNESS = 12;
 const DEGREES_PER_COMPASS_STEP = 45;
+
+const usualHeightsFt: Record<OpeningKind, number> = { window: 4, skylight: 4, door: 80 / 12 };
 
 export interface PlanOpening {
   kind: OpeningKind;
@@ -43,6 +48,12 @@ export interface RoomPlan {
   gridPath: string;
   /** Clockwise from the top of the drawing. */
   northAngleDegrees: number;
+}
+
+/** An opening entered by area alone is drawn at the width that a usual height gives it. */
+export function toPlanOpening(opening: Opening, kind: OpeningKind): PlanOpening {
+  const { widthFt = opening.areaFt2 / usualHeightsFt[kind], count } = opening;
+  return { kind, widthFt, count };
 }
 
 /** Centers the room to scale in a drawing of `width` × `height`. */
@@ -170,11 +181,17 @@ export function createSidePaths(
   };
 }
 
-/** Returns the strip outside a side, extended `depth` into the room, that holds its label. */
-export function getSideArea({ floor }: RoomPlan, side: RoomSide, depth: number): PlotArea {
+export function getSideLabelCenter({ floor }: RoomPlan, side: RoomSide): Point {
   const { length, locate } = createSideAxis(floor, side);
-  const first = locate(0, -PLAN_MARGIN);
-  const second = locate(length, depth);
+  return locate(length / 2, -LABEL_DISTANCE);
+}
+
+/** Returns the strip over a side and its label. The strips of opposite sides never overlap. */
+export function getSideTouchArea({ floor }: RoomPlan, side: RoomSide): PlotArea {
+  const { length, locate } = createSideAxis(floor, side);
+  const overhang = Math.max(0, MIN_TOUCH_LENGTH - length) / 2;
+  const first = locate(-overhang, -PLAN_MARGIN);
+  const second = locate(length + overhang, MIN_SIDE_LENGTH / 2);
   return {
     left: Math.min(first.x, second.x),
     top: Math.min(first.y, second.y),

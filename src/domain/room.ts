@@ -39,7 +39,7 @@ export const openingSchema = z.object({
 });
 export type Opening = z.infer<typeof openingSchema>;
 
-interface SurfaceAreas {
+export interface SurfaceAreas {
   grossAreaFt2: number;
   openings: readonly Pick<Opening, 'areaFt2' | 'count'>[];
 }

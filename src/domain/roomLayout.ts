@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { removeFloatError } from '../units/rounding';
 import { compassOrientations, rotateOrientation, type CompassOrientation } from './orientation';
 import { createQuantitySchema, quantityRules } from './quantityRules';
 
@@ -50,12 +51,12 @@ export function isRoomSide(part: LayoutPart | undefined): part is RoomSide {
   return roomSides.some((side) => side === part);
 }
 
-export function runsAlongLength(side: RoomSide): boolean {
-  return side === 'top' || side === 'bottom';
+export function getLayoutAreaFt2({ lengthFt, widthFt }: RoomLayout): number {
+  return removeFloatError(lengthFt * widthFt);
 }
 
 export function getSideLengthFt(layout: RoomLayout, side: RoomSide): number {
-  return runsAlongLength(side) ? layout.lengthFt : layout.widthFt;
+  return side === 'top' || side === 'bottom' ? layout.lengthFt : layout.widthFt;
 }
 
 /** 0 for an inside wall. An entered length is limited to the side, which may have shrunk since. */

@@ -4,6 +4,7 @@ import type { AdjacentSpace, Room, Surface } from '../domain/room';
 import { replaceSurfaces, saveRoom } from '../domain/roomEdits';
 import {
   getExposedLengthFt,
+  getLayoutAreaFt2,
   getSideOrientation,
   getSlabEdgeFt,
   isRoomSide,
@@ -93,7 +94,7 @@ function measurePart({ layout, ceilingHeightFt }: DrawnRoom, part: LayoutPart): 
 export function fitRoomToLayout(room: DrawnRoom): DrawnRoom {
   return {
     ...room,
-    floorAreaFt2: removeFloatError(room.layout.lengthFt * room.layout.widthFt),
+    floorAreaFt2: getLayoutAreaFt2(room.layout),
     surfaces: room.surfaces.map((surface) =>
       surface.layoutPart ? { ...surface, ...measurePart(room, surface.layoutPart) } : surface,
     ),

@@ -5,8 +5,15 @@ import { rotateOrientation } from '../domain/orientation';
 import type { Project } from '../domain/project';
 import { roomSchema, type Room } from '../domain/room';
 import { saveRoom } from '../domain/roomEdits';
-import { roomLayoutSchema, type RoomLayout, type SpaceBelow } from '../domain/roomLayout';
+import {
+  getLayoutAreaFt2,
+  roomLayoutSchema,
+  type RoomLayout,
+  type RoomSide,
+  type SpaceBelow,
+} from '../domain/roomLayout';
 import type { Foundation } from '../domain/typicalHouse';
+import { changeBoundary, getDefaultExposure } from './layoutEdits';
 import { getBasementDepthFt, isDrawnRoom, saveDrawnRoom, type DrawnRoom } from './layoutSurfaces';
 
 const DEFAULT_CEILING_HEIGHT_FT = 8;
@@ -27,7 +34,9 @@ export const drawnRoomInputSchema = roomSchema
   .extend(roomLayoutSchema.omit({ sides: true }).shape);
 export type DrawnRoomInput = z.infer<typeof drawnRoomInputSchema>;
 
+export type RoomInput = AreaRoomInput | DrawnRoomInput;
 export type RoomDefaults = Omit<DrawnRoomInput, 'name' | keyof RoomDimensions>;
+export type RoomDraft = RoomDefaults & Partial<AreaRoomInput & RoomDimensions>;
 
 /** What lies under the ground floor, which is where a survey starts. */
 const spacesBelowByFoundation: Record<Foundation, SpaceBelow> = {
@@ -84,7 +93,7 @@ export function addDrawnRoom(
   const room: DrawnRoom = {
     id: roomId,
     name: input.name,
-    floorAreaFt2: layout.lengthFt * layout.widthFt,
+    floorAreaFt2: getLayoutAreaFt2(layout),
     ceilingHeightFt: input.ceilingHeightFt,
     layout,
     surfaces: [],
@@ -94,6 +103,21 @@ export function addDrawnRoom(
       findLastDrawnRoom(project)?.floorDepthBelowGradeFt ?? getBasementDepthFt(room);
   }
   return saveDrawnRoom(project, room, layout, createId);
+}
+
+/** Appends a room of either kind. `exposedSide` becomes a drawn room's first exposed wall. */
+export function addRoom(
+  project: Project,
+  roomId: string,
+  input: RoomInput,
+  exposedSide: RoomSide | undefined,
+  createId: CreateId,
+): Project {
+  if ('floorAreaFt2' in input) return addAreaRoom(project, roomId, input);
+  const drawnProject = addDrawnRoom(project, roomId, input, createId);
+  if (exposedSide === undefined) return drawnProject;
+  const change = { part: exposedSide, exposure: getDefaultExposure(input) };
+  return changeBoundary(drawnProject, roomId, change, createId);
 }
 
 /** Gives a room that was entered by floor area a diagram. That generates no surface yet. */

@@ -1,7 +1,13 @@
 import type { CreateId } from '../domain/commonSchemas';
-import { getOpeningKind, measureOpening, type OpeningKind } from '../domain/openingEdits';
+import {
+  getOpeningKind,
+  listOpeningTypes,
+  measureOpening,
+  type OpeningKind,
+} from '../domain/openingEdits';
 import type { Project } from '../domain/project';
-import type { Opening } from '../domain/room';
+import { findRecord } from '../domain/records';
+import type { Opening, Surface } from '../domain/room';
 import { findSurface, saveOpening, type SurfacePath } from '../domain/roomEdits';
 import { fromDisplayValue } from '../units/conversions';
 import type { UnitSystem } from '../units/quantityKinds';
@@ -32,6 +38,13 @@ const commonSizes: Record<UnitSystem, [OpeningKind, number, number][]> = {
     ['window', 0.6, 0.9],
   ],
 };
+
+/** Returns the kinds of opening that are usual in `surface`, the most common first. */
+export function getOpeningKinds(project: Project, surface: Surface): OpeningKind[] {
+  const category = findRecord(project.envelopeTypes, surface.envelopeTypeId)?.category;
+  if (category === 'floor') return [];
+  return category === 'wall' ? ['window', 'door'] : ['skylight'];
+}
 
 /** Equal for two openings of the same dimensions, to 0.001 ft or ft². */
 export function getSizeKey({ areaFt2, widthFt, heightFt }: Partial<Opening>): string {
@@ -86,14 +99,36 @@ export function listOpeningPresets(
   return [...recentPresets, ...commonPresets].slice(0, presetCount);
 }
 
-/** Returns the type of the newest opening of `kind`, or else the project's first such type. */
-export function findRecentGlazingTypeId(
+/** Whether a tap on `preset` adds what `other` describes. A common size matches any type. */
+function matchesPreset(preset: OpeningPreset, other: OpeningPreset): boolean {
+  return preset.typeId === undefined
+    ? preset.kind === other.kind && getSizeKey(preset) === getSizeKey(other)
+    : getPresetKey(preset) === getPresetKey(other);
+}
+
+/** Returns `shownPresets` in their order, after the recent ones that are new since then. */
+export function mergePresets(
   project: Project,
-  roomId: string,
-  kind: OpeningKind,
-): string | undefined {
+  shownPresets: readonly OpeningPreset[],
+  currentPresets: readonly OpeningPreset[],
+): OpeningPreset[] {
+  const types = listOpeningTypes(project);
+  const keptPresets = shownPresets.filter(
+    ({ typeId }) => typeId === undefined || findRecord(types, typeId) !== undefined,
+  );
+  const newPresets = currentPresets.filter(
+    (preset) =>
+      preset.typeId !== undefined && !keptPresets.some((kept) => matchesPreset(kept, preset)),
+  );
+  return [...newPresets, ...keptPresets];
+}
+
+/** Returns the type that a new opening starts with: the newest in use of the most common kind. */
+export function findDefaultOpeningTypeId(project: Project, path: SurfacePath): string | undefined {
+  const surface = findSurface(project, path);
+  const [kind] = surface ? getOpeningKinds(project, surface) : [];
   const typeIds = project.glazingTypes.filter((type) => type.kind === kind).map(({ id }) => id);
-  const openings = listOpeningsNewestFirst(project, roomId);
+  const openings = listOpeningsNewestFirst(project, path.roomId);
   return openings.find((opening) => typeIds.includes(opening.typeId))?.typeId ?? typeIds[0];
 }
 

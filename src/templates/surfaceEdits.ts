@@ -1,23 +1,29 @@
 import { dequal } from 'dequal/lite';
 import type { z } from 'zod';
 
-import { getSurfaceDefaults } from '../catalog/typeFactories';
+import { getSurfaceDefaults, type SurfaceDefaults } from '../catalog/typeFactories';
 import type { EnvelopeType } from '../domain/envelopeType';
+import { findRecord } from '../domain/records';
 import { surfaceSchema, type Surface } from '../domain/room';
 import { removeFloatError } from '../units/rounding';
 
 type SurfaceDraft = Partial<Surface>;
 
 /** A new slab needs its edge, and a new basement wall its depth. */
-export function createNewSurfaceSchema(type: EnvelopeType | undefined): z.ZodType<Surface> {
-  const defaults = type && getSurfaceDefaults(type);
+export function createNewSurfaceSchema(types: readonly EnvelopeType[]): z.ZodType<Surface> {
+  function findDefaults(surface: Surface): SurfaceDefaults | undefined {
+    const type = findRecord(types, surface.envelopeTypeId);
+    return type && getSurfaceDefaults(type);
+  }
   return surfaceSchema
     .refine(
-      (surface) => !defaults?.asksForExposedPerimeter || surface.exposedPerimeterFt !== undefined,
+      (surface) =>
+        surface.exposedPerimeterFt !== undefined || !findDefaults(surface)?.asksForExposedPerimeter,
       { path: ['exposedPerimeterFt'], message: 'Enter the exposed edge, or 0 if there is none' },
     )
     .refine(
-      (surface) => !defaults?.asksForDepthBelowGrade || surface.depthBelowGradeFt !== undefined,
+      (surface) =>
+        surface.depthBelowGradeFt !== undefined || !findDefaults(surface)?.asksForDepthBelowGrade,
       {
         path: ['depthBelowGradeFt'],
         message: 'Enter the depth below grade, or 0 if there is none',

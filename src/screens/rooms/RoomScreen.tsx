@@ -1,8 +1,25 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 
-import { Column } from '../../components/Column';
+import { useStackNavigation } from '../../components/useStackNavigation';
+import { findRecord } from '../../domain/records';
+import type { RoomSide } from '../../domain/roomLayout';
+import { useProject } from '../../store/OpenProjectContext';
+import { RoomEditor } from './RoomEditor';
 
-export function RoomScreen(_props: StaticScreenProps<{ roomId: string }>): ReactElement {
-  return <Column />;
+/** Closes by itself once the room is gone, as after its deletion or an undo. */
+export function RoomScreen({
+  route,
+}: StaticScreenProps<{ roomId: string; selectedSide?: RoomSide }>): ReactElement | null {
+  const { roomId, selectedSide } = route.params;
+  const navigation = useStackNavigation();
+  const isFocused = useIsFocused();
+  const room = useProject((project) => findRecord(project.rooms, roomId));
+  const isMissing = room === undefined;
+
+  useEffect(() => {
+    if (isMissing && isFocused) navigation.goBack();
+  }, [isMissing, isFocused, navigation]);
+
+  return room ? <RoomEditor key={room.id} room={room} initialSide={selectedSide} /> : null;
 }

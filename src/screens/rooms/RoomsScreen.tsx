@@ -1,7 +1,76 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Column } from '../../components/Column';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { PageFooter } from '../../components/PageFooter';
+import { useStackNavigation } from '../../components/useStackNavigation';
+import { useProject } from '../../store/OpenProjectContext';
+import { useLayout } from '../../theme/useLayout';
+import { WorkspacePage } from '../workspace/WorkspacePage';
+import { RoomList } from './RoomList';
+
+const emptyTexts = {
+  room: {
+    title: 'No rooms yet',
+    message: 'Pick a name, type the length and width, and tap the outside walls.',
+    action: 'Add room',
+  },
+  block: {
+    title: 'No house yet',
+    message: 'A block load treats the whole house as one room. Start with its floor area.',
+    action: 'Enter the whole house',
+  },
+};
 
 export function RoomsScreen(): ReactElement {
-  return <Column />;
+  const navigation = useStackNavigation();
+  const { isSplit } = useLayout();
+  const rooms = useProject((project) => project.rooms);
+  const mode = useProject((project) => project.mode);
+  const [isReordering, setIsReordering] = useState(false);
+  const addRoom = (): void => navigation.push('NewRoom', {});
+
+  if (rooms.length === 0) {
+    const { title, message, action } = emptyTexts[mode];
+    return (
+      <WorkspacePage title="Rooms" hasSplitHeading={false}>
+        <EmptyState drawing="room" {...{ title, message }}>
+          <Button label={action} icon="plus" variant="primary" onPress={addRoom} />
+        </EmptyState>
+      </WorkspacePage>
+    );
+  }
+
+  const reorderButton = (rooms.length > 1 || isReordering) && (
+    <Button
+      label={isReordering ? 'Done' : 'Reorder'}
+      icon={isReordering ? 'check' : 'swap-vertical'}
+      variant={isReordering ? 'navy' : 'outline'}
+      onPress={() => setIsReordering(!isReordering)}
+    />
+  );
+  const addButton = mode === 'room' && !isReordering && (
+    <Button label="Add room" icon="plus" variant={isSplit ? 'navy' : 'primary'} onPress={addRoom} />
+  );
+  return (
+    <WorkspacePage
+      title="Rooms"
+      actions={
+        isSplit && (
+          <>
+            {reorderButton}
+            {addButton}
+          </>
+        )
+      }
+    >
+      <RoomList {...{ rooms, isReordering }} isBlock={mode === 'block'} />
+      {!isSplit && (
+        <PageFooter>
+          {reorderButton}
+          {addButton}
+        </PageFooter>
+      )}
+    </WorkspacePage>
+  );
 }

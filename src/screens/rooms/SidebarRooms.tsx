@@ -1,11 +1,51 @@
-import type { OpenRoute } from '../workspace/workspaceRoute';
 import type { ReactElement } from 'react';
 
 import { Column } from '../../components/Column';
+import { useProject } from '../../store/OpenProjectContext';
+import { SidebarItem } from '../workspace/SidebarItem';
+import type { OpenRoute } from '../workspace/workspaceRoute';
 
-export function SidebarRooms(_props: {
+/** With more rows the sections under Rooms would leave the sidebar's viewport. */
+const MAX_ROW_COUNT = 5;
+
+interface SidebarRoomsProps {
   activeRoomId: string | undefined;
   openRoute: OpenRoute;
-}): ReactElement {
-  return <Column />;
+}
+
+/** The rooms around the open one. The Rooms screen lists them all. */
+export function SidebarRooms({ activeRoomId, openRoute }: SidebarRoomsProps): ReactElement {
+  const rooms = useProject((project) => project.rooms);
+  const isRoomByRoom = useProject((project) => project.mode === 'room');
+  const visibleCount = rooms.length > MAX_ROW_COUNT ? MAX_ROW_COUNT - 1 : rooms.length;
+  const activeIndex = rooms.findIndex((room) => room.id === activeRoomId);
+  const startIndex = Math.max(0, Math.min(activeIndex - 1, rooms.length - visibleCount));
+  return (
+    <Column>
+      {rooms.slice(startIndex, startIndex + visibleCount).map(({ id, name }) => (
+        <SidebarItem
+          key={id}
+          title={name}
+          isNested
+          isSelected={id === activeRoomId}
+          onPress={() => openRoute({ name: 'Room', params: { roomId: id } })}
+        />
+      ))}
+      {visibleCount < rooms.length && (
+        <SidebarItem
+          title={`${rooms.length - visibleCount} more…`}
+          isNested
+          onPress={() => openRoute({ name: 'Rooms' })}
+        />
+      )}
+      {isRoomByRoom && (
+        <SidebarItem
+          title="Add room"
+          icon="plus"
+          isNested
+          onPress={() => openRoute({ name: 'NewRoom', params: {} })}
+        />
+      )}
+    </Column>
+  );
 }

@@ -1,10 +1,101 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Column } from '../../components/Column';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Section } from '../../components/Section';
+import type { EnvelopeType } from '../../domain/envelopeType';
+import { findRecord } from '../../domain/records';
+import type { Surface } from '../../domain/room';
+import { findSurface, saveSurface } from '../../domain/roomEdits';
+import { useServices } from '../../store/AppContext';
+import { useProject, useProjectActions } from '../../store/OpenProjectContext';
+import { removeSurface, setGeneratedSurfaceType } from '../../templates/layoutEdits';
+import { createNewSurfaceSchema, setSurfaceType } from '../../templates/surfaceEdits';
+import { EditorPage } from '../workspace/EditorPage';
+import { useRecordEditor } from '../workspace/useRecordEditor';
+import { AssumedSurfaceNotice } from './AssumedSurfaceNotice';
+import { GeneratedSizeCard } from './GeneratedSizeCard';
+import { OrientationFields } from './OrientationFields';
+import { SurfaceDetailFields } from './SurfaceDetailFields';
+import { SurfaceOpenings } from './SurfaceOpenings';
+import { SurfaceSizeFields } from './SurfaceSizeFields';
+import { describeOpeningLoss, getSurfaceName } from './surfaceText';
+import { SurfaceTypeField } from './SurfaceTypeField';
 
-export function SurfaceScreen(
-  _props: StaticScreenProps<{ roomId: string; surfaceId: string; isNew?: boolean }>,
-): ReactElement {
-  return <Column />;
+export function SurfaceScreen({
+  route,
+}: StaticScreenProps<{ roomId: string; surfaceId: string; isNew?: boolean }>): ReactElement {
+  const { roomId, surfaceId, isNew = false } = route.params;
+  const path = { roomId, surfaceId };
+  const { createId } = useServices();
+  const { editProject } = useProjectActions();
+  const types = useProject((project) => project.envelopeTypes);
+  const room = useProject((project) => findRecord(project.rooms, roomId));
+  const stored = isNew ? undefined : findRecord(room?.surfaces ?? [], surfaceId);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const editor = useRecordEditor<Surface>({
+    schema: createNewSurfaceSchema(types),
+    isNew,
+    createDraft: () => ({ id: surfaceId, openings: [] }),
+    select: (project) => findSurface(project, path),
+    apply: (project, surface) => saveSurface(project, roomId, surface),
+  });
+  const { envelopeTypeId, layoutPart } = editor.value;
+  const type = findRecord(types, envelopeTypeId);
+
+  function changeType(nextType: EnvelopeType): void {
+    if (layoutPart) {
+      editProject((project) => setGeneratedSurfaceType(project, path, nextType, createId));
+      return;
+    }
+    editor.edit((surface) => {
+      const retyped = setSurfaceType(surface, type, nextType);
+      return isNew ? retyped : { ...retyped, orientation: retyped.orientation ?? 'N' };
+    });
+  }
+
+  return (
+    <EditorPage
+      title={stored ? getSurfaceName(stored, type) : 'New surface'}
+      editor={editor}
+      onDelete={() => setIsDeleting(true)}
+    >
+      {stored?.isAssumed && <AssumedSurfaceNotice path={path} />}
+      <Card>
+        <SurfaceTypeField
+          value={envelopeTypeId}
+          layoutPart={layoutPart}
+          error={editor.errors?.envelopeTypeId}
+          onChange={changeType}
+        />
+      </Card>
+      <Section title="Size and direction">
+        {stored && layoutPart ? (
+          <GeneratedSizeCard surface={stored} />
+        ) : (
+          <Card>
+            {room && <SurfaceSizeFields {...{ editor, room, type }} />}
+            <OrientationFields editor={editor} />
+          </Card>
+        )}
+      </Section>
+      {type && <SurfaceDetailFields key={type.id} {...{ editor, type }} />}
+      {stored && <SurfaceOpenings path={path} surface={stored} />}
+      {isDeleting && stored && (
+        <ConfirmDialog
+          title="Delete this surface?"
+          message={stored.openings.length > 0 ? describeOpeningLoss(stored.openings) : undefined}
+          actions={[
+            {
+              label: 'Delete',
+              isDestructive: true,
+              onPress: () => editProject((project) => removeSurface(project, path, createId)),
+            },
+          ]}
+          onDismiss={() => setIsDeleting(false)}
+        />
+      )}
+    </EditorPage>
+  );
 }

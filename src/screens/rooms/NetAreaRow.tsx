@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { ValueRow } from '../../components/ValueRow';
+import { getNetAreaFt2, hasNetArea, type SurfaceAreas } from '../../domain/room';
+import { useUnitSystem } from '../../store/AppContext';
+import { formatQuantity } from '../../units/formatQuantity';
+
+interface NetAreaRowProps extends SurfaceAreas {
+  label: string;
+}
+
+export function NetAreaRow({ label, ...areas }: NetAreaRowProps): ReactElement {
+  const unitSystem = useUnitSystem();
+  const netArea = formatQuantity(getNetAreaFt2(areas), 'area', unitSystem);
+  return (
+    <Card variant="inset" style={styles.card}>
+      <ValueRow label={label} value={hasNetArea(areas) ? netArea : 'None left'} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

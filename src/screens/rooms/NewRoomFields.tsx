@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+
+import { bindField, type Editor } from '../../components/fields/editor';
+import { NumberField } from '../../components/fields/NumberField';
+import { TextField } from '../../components/fields/TextField';
+import { Grid } from '../../components/Grid';
+import { quantityRules } from '../../domain/quantityRules';
+import type { RoomDraft } from '../../templates/newRoom';
+import { MIN_DIMENSION_FIELD_WIDTH } from './DrawnRoomFields';
+import { RoomNameChips } from './RoomNameChips';
+
+interface NewRoomFieldsProps {
+  editor: Editor<RoomDraft>;
+  isByArea: boolean;
+}
+
+/** Picking a name moves on to the first measurement. */
+export function NewRoomFields({ editor, isByArea }: NewRoomFieldsProps): ReactElement {
+  const [pickedName, setPickedName] = useState(editor.value.name);
+
+  function pickName(name: string): void {
+    editor.edit((draft) => ({ ...draft, name }));
+    setPickedName(name);
+  }
+
+  // A field takes the focus when it mounts, and its key remounts it after each pick.
+  const autoFocus = pickedName !== undefined;
+  return (
+    <>
+      <TextField
+        label="Room name"
+        placeholder="Pick or type a name"
+        suggestions={!editor.value.name && <RoomNameChips onPick={pickName} />}
+        {...bindField(editor, 'name')}
+      />
+      <Grid minItemWidth={MIN_DIMENSION_FIELD_WIDTH} gap="sm">
+        {isByArea ? (
+          <NumberField
+            key={`area:${pickedName}`}
+            label="Floor area"
+            autoFocus={autoFocus}
+            rule={quantityRules.area}
+            {...bindField(editor, 'floorAreaFt2')}
+          />
+        ) : (
+          <NumberField
+            key={`length:${pickedName}`}
+            label="Length"
+            autoFocus={autoFocus}
+            rule={quantityRules.length}
+            {...bindField(editor, 'lengthFt')}
+          />
+        )}
+        {!isByArea && (
+          <NumberField
+            label="Width"
+            rule={quantityRules.length}
+            {...bindField(editor, 'widthFt')}
+          />
+        )}
+        <NumberField
+          label="Ceiling height"
+          rule={quantityRules.height}
+          {...bindField(editor, 'ceilingHeightFt')}
+        />
+      </Grid>
+    </>
+  );
+}

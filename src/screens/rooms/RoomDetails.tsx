@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Disclosure } from '../../components/Disclosure';
+import { bindField } from '../../components/fields/editor';
+import { NumberField } from '../../components/fields/NumberField';
+import { Grid } from '../../components/Grid';
+import { ValueRow } from '../../components/ValueRow';
+import { quantityRules } from '../../domain/quantityRules';
+import { findRecord } from '../../domain/records';
+import type { Room } from '../../domain/room';
+import { formatNumber } from '../../units/formatQuantity';
+import { useRoomEditor } from './useRoomEditor';
+import { useRoomsTable } from './useRoomsTable';
+
+export function RoomDetails({ room }: { room: Room }): ReactElement {
+  const editor = useRoomEditor(room);
+  const table = useRoomsTable();
+  const row = table && findRecord(table.rows, room.id);
+  const formatLoad = (load: number): string => `${formatNumber(load, 0)} ${table?.totals.unit}`;
+  return (
+    <Disclosure
+      subject="room"
+      isInitiallyOpen={room.people !== undefined || room.applianceBtuh !== undefined}
+    >
+      <Grid gap="sm">
+        <NumberField
+          label="People in this room"
+          help="Of the house’s total. Empty shares them by area."
+          isOptional
+          rule={quantityRules.people}
+          {...bindField(editor, 'people')}
+        />
+        <NumberField
+          label="Appliances in this room"
+          help="Of the house’s total. Empty shares it by area."
+          isOptional
+          rule={quantityRules.heatGain}
+          {...bindField(editor, 'applianceBtuh')}
+        />
+      </Grid>
+      <NumberField
+        label="Floor depth below grade"
+        help="The part of the room under the ground takes in no outside air."
+        isOptional
+        rule={quantityRules.distance}
+        defaultValue={0}
+        {...bindField(editor, 'floorDepthBelowGradeFt')}
+      />
+      {row && (
+        <Card variant="inset" style={styles.results}>
+          <ValueRow label="Sensible cooling" value={formatLoad(row.sensible)} />
+          <ValueRow label="Latent cooling" value={formatLoad(row.latent)} />
+          <ValueRow
+            label="Heating airflow"
+            value={`${formatNumber(row.heatingAirflow, 0)} ${table.airflowUnit}`}
+          />
+          <ValueRow label="Glass peak of this room" value={formatLoad(row.glassPeak)} />
+          <AppText variant="secondary">
+            The extra sun in this room’s worst hour. Allow for it if the room is its own zone.
+          </AppText>
+        </Card>
+      )}
+    </Disclosure>
+  );
+}
+
+const styles = StyleSheet.create({ results: { paddingTop: 0 } });
