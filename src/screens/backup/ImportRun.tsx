@@ -13,6 +13,7 @@ import type { ImportChoices } from './ImportReview';
 import { ImportSummary } from './ImportSummary';
 import { ProgressState } from './ProgressState';
 import { useArchiveTask } from './useArchiveTask';
+import { useFinishImport } from './useFinishImport';
 
 interface ImportRunProps {
   uri: string;
@@ -24,6 +25,7 @@ export function ImportRun({ uri, choices }: ImportRunProps): ReactElement {
   const { storage, saveQueue, preferencesStore } = useAppStores();
   const navigation = useStackNavigation();
   const showToast = useShowToast();
+  const finishImport = useFinishImport();
   const task = useArchiveTask(async (onProgress) => {
     // A queued write would later be applied on top of the record that the import replaces.
     if (!(await saveQueue.getState().flush())) {
@@ -39,6 +41,13 @@ export function ImportRun({ uri, choices }: ImportRunProps): ReactElement {
     showToast({ message: 'Wait for the import to finish.' });
   });
 
+  function retryImport(error: unknown): void {
+    const hasCommitted = error instanceof ArchiveError && error.code === 'importUnfinished';
+    if (!hasCommitted) return task.retry();
+    navigation.goBack();
+    finishImport();
+  }
+
   return (
     <SafeAreaView edges={['top', 'bottom']} style={styles.page}>
       {task.status === 'running' && (
@@ -52,7 +61,7 @@ export function ImportRun({ uri, choices }: ImportRunProps): ReactElement {
         <FailureState
           title="The import did not finish"
           message={describeArchiveFailure(task.error)}
-          onRetry={task.retry}
+          onRetry={() => retryImport(task.error)}
         >
           <Button label="Close" onPress={navigation.goBack} />
         </FailureState>

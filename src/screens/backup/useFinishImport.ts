@@ -9,11 +9,12 @@ export const UNFINISHED_IMPORT_TEXT = {
 
 /** Returns a function that applies the photos and preferences of an unfinished import. */
 export function useFinishImport(): () => void {
-  const { storage, preferencesStore } = useAppStores();
+  const { storage, saveQueue, preferencesStore } = useAppStores();
   const showToast = useShowToast();
   const runTask = useTaskRunner();
   return () =>
     runTask('The import could not be finished. Free some space.', async () => {
+      await saveQueue.getState().flush();
       await storage.archives.finishImport().finally(preferencesStore.getState().load);
       showToast({ message: 'Import complete' });
     });

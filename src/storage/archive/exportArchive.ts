@@ -13,6 +13,7 @@ import {
   type Manifest,
 } from './archiveFormat';
 import { createProgressTracker, type ProgressListener } from './progress';
+import { streamExportFile } from './streamExportFile';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
 export interface ExportOptions {
@@ -187,21 +188,15 @@ export async function exportArchive(
   options: ExportOptions,
 ): Promise<ExportResult> {
   const { fileStore } = context;
-  const writer = await fileStore.createWriter('exports', options.fileName);
-  try {
-    const zip = createZipWriter(writer, options.now);
-    const job = await writeEntries(context, zip, projectId, options).finally(() => writer.close());
-    return {
-      uri: fileStore.getUri('exports', options.fileName),
-      projectCount: job.projectIds.size,
-      equipmentCount: job.equipmentIds.length,
-      imageCount: job.imageNames.size,
-      omittedRecords: job.omittedRecords,
-      missingImageCount: job.missingImageNames.size,
-    };
-  } catch (error) {
-    // A partial file may be what filled the disk.
-    await fileStore.deleteFile('exports', options.fileName);
-    throw error;
-  }
+  const job = await streamExportFile(fileStore, options.fileName, (writer) =>
+    writeEntries(context, createZipWriter(writer, options.now), projectId, options),
+  );
+  return {
+    uri: fileStore.getUri('exports', options.fileName),
+    projectCount: job.projectIds.size,
+    equipmentCount: job.equipmentIds.length,
+    imageCount: job.imageNames.size,
+    omittedRecords: job.omittedRecords,
+    missingImageCount: job.missingImageNames.size,
+  };
 }

@@ -13,19 +13,32 @@ export interface ZipWriter {
   finish(): Promise<void>;
 }
 
-/** Holds one entry in memory at a time, and refuses to write what the reader would refuse. */
-export function createZipWriter(writer: FileWriter, modifiedAt: Date): ZipWriter {
+interface ZipStream {
+  zip: Zip;
+  /** Writes what `zip` has produced since the last call. */
+  flushChunks: () => Promise<void>;
+}
+
+/** Connects fflate's synchronous output to the asynchronous `writer`. */
+export function createZipStream(writer: FileWriter): ZipStream {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     pendingChunks.push(chunk);
   });
-  let entryCount = 0;
-  let unpackedBytes = 0;
 
   async function flushChunks(): Promise<void> {
     for (const chunk of pendingChunks.splice(0)) await writer.write(chunk);
   }
+
+  return { zip, flushChunks };
+}
+
+/** Holds one entry in memory at a time, and refuses to write what the reader would refuse. */
+export function createZipWriter(writer: FileWriter, modifiedAt: Date): ZipWriter {
+  const { zip, flushChunks } = createZipStream(writer);
+  let entryCount = 0;
+  let unpackedBytes = 0;
 
   function countEntry(name: string, sizeBytes: number, maxBytes: number): void {
     entryCount += 1;
