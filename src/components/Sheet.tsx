@@ -1,5 +1,5 @@
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { ScrollPage } from './ScrollPage';
+import { useBackButton } from './useBackButton';
 
 const TABLET_SHEET_WIDTH = 560;
 const fadeIn = FadeIn.duration(160);
@@ -43,13 +44,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { isTablet } = useLayout();
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useBackButton(onDismiss);
 
   return (
     <Portal>

@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import { KeypadHost } from '../components/keypad/KeypadHost';
 import { SaveFailureBanner } from '../components/SaveFailureBanner';
 import { ToastHost } from '../components/ToastHost';
+import { UnfinishedImportDialog } from '../screens/backup/UnfinishedImportDialog';
 import { RenderErrorBoundary } from '../screens/recovery/RenderErrorBoundary';
 import { AppStoresContext } from '../store/AppContext';
 import type { AppStores } from '../store/startApp';
@@ -25,6 +26,7 @@ export function StartedApp({ stores }: { stores: AppStores }): ReactElement {
         <KeypadHost>
           <Portal.Host>
             <RootNavigator />
+            <UnfinishedImportDialog />
           </Portal.Host>
           <SaveFailureBanner />
           <ToastHost />

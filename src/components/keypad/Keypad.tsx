@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -7,6 +7,7 @@ import { spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
+import { useBackButton } from '../useBackButton';
 import { KeypadKeys } from './KeypadKeys';
 import { useKeypadStore } from './keypadStore';
 
@@ -15,16 +16,7 @@ export function Keypad(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const target = useStore(useKeypadStore(), (state) => state.target);
-  const isOpen = target !== undefined;
-
-  useEffect(() => {
-    if (!isOpen) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      Keyboard.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen]);
+  useBackButton(Keyboard.dismiss, target !== undefined);
 
   if (!target) return null;
   return (

@@ -1,5 +1,6 @@
 import { resolveDesignConditions } from '../../calculation/designConditions';
 import { findCity, formatCityName } from '../../catalog/cities';
+import { calculationModeLabels } from '../../domain/project';
 import { useUnitSystem } from '../../store/AppContext';
 import { useProject } from '../../store/OpenProjectContext';
 import { useLayout } from '../../theme/useLayout';
@@ -16,7 +17,7 @@ export function useSiteSummary(): string {
     const winter = formatQuantity(heatDesignF, 'temperature', unitSystem);
     const summer = formatQuantity(coolDesignF, 'temperature', unitSystem);
     if (!isTablet) return `${formatCityName(city)} · ${winter} / ${summer}`;
-    const mode = project.mode === 'block' ? 'Whole house' : 'Room by room';
+    const mode = calculationModeLabels[project.mode].label;
     return `${formatCityName(city)} · ${winter} winter, ${summer} summer · ${mode}`;
   });
 }
