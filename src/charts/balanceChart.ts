@@ -7,6 +7,7 @@ import {
   ZERO_LOAD_F,
   type HeatPumpBalance,
 } from '../calculation/sizing/heatPumpBalance';
+import type { ColorRole } from '../theme/colors';
 import { fromDisplayValue, getUnitLabel, toDisplayValue } from '../units/conversions';
 import {
   formatNumber,
@@ -19,12 +20,7 @@ import type { UnitSystem } from '../units/quantityKinds';
 import { createAxis, createScale, type PlotArea, type Point, type Tick } from './axis';
 import { createLinePath } from './svgPath';
 
-export const balanceChartLabels = {
-  title: 'Heating balance',
-  heatLoss: 'House heat loss',
-  output: 'Heat pump output',
-  backup: 'Backup heat',
-};
+export const BALANCE_CHART_TITLE = 'Heating balance';
 
 export const BALANCE_CHART_FONT_SIZE = 12;
 
@@ -33,12 +29,15 @@ const plotInsets: PlotArea = { left: 40, top: 26, right: 8, bottom: 26 };
 const COLD_MARGIN_F = 5;
 const MIN_TICK_SPACING = 56;
 const SAMPLE_COUNT = 120;
+const DESIGN_LABEL_WIDTH = 76;
 const calloutSize = { width: 152, height: 28, gap: 16 };
 
 export interface BalanceCallout {
   marker: Point;
   box: Point & { width: number; height: number };
   label: string;
+  /** The middle of the label's baseline. */
+  labelAnchor: Point;
 }
 
 export interface BalanceChart {
@@ -47,7 +46,7 @@ export interface BalanceChart {
   outputPath: string;
   /** The area between heat loss and output above the design temperature. Absent with no backup. */
   backupPath?: string;
-  design: Tick;
+  design: Tick & { labelX: number };
   callout?: BalanceCallout;
   xTicks: Tick[];
   yTicks: Tick[];
@@ -80,16 +79,10 @@ function sampleTemperaturesF(startF: number, endF: number): number[] {
 function createCallout(marker: Point, plot: PlotArea, label: string): BalanceCallout {
   const { width, height, gap } = calloutSize;
   const aboveY = marker.y - gap - height;
-  return {
-    marker,
-    label,
-    box: {
-      x: clamp(marker.x - width / 4, plot.left, plot.right - width),
-      y: aboveY >= plot.top ? aboveY : marker.y + gap,
-      width,
-      height,
-    },
-  };
+  const x = clamp(marker.x - width / 4, plot.left, plot.right - width);
+  const y = aboveY >= plot.top ? aboveY : marker.y + gap;
+  const labelAnchor = { x: x + width / 2, y: y + height / 2 + BALANCE_CHART_FONT_SIZE / 3 };
+  return { marker, label, labelAnchor, box: { x, y, width, height } };
 }
 
 /** Plots heat loss and heat pump output against outdoor temperature, on a `width` × `height` canvas. */
@@ -151,6 +144,11 @@ export function createBalanceChart(
       hasBalancePoint && balance.supplementalBtuh > 0 ? createBackupPath(balancePointF) : undefined,
     design: {
       position: scaleX(heatDesignF),
+      labelX: clamp(
+        scaleX(heatDesignF) - DESIGN_LABEL_WIDTH / 2,
+        plot.left,
+        plot.right - DESIGN_LABEL_WIDTH,
+      ),
       label: `Design ${formatQuantity(heatDesignF, 'temperature', unitSystem)}`,
     },
     callout: hasBalancePoint
@@ -170,4 +168,12 @@ export function createBalanceChart(
     })),
     yUnit: getUnitLabel('heatFlow', unitSystem),
   };
+}
+
+export function listBalanceLegend(chart: BalanceChart): { label: string; color: ColorRole }[] {
+  return [
+    { label: 'House heat loss', color: 'heatingGraphic' },
+    { label: 'Heat pump output', color: 'title' },
+    ...(chart.backupPath ? [{ label: 'Backup heat', color: 'selection' } as const] : []),
+  ];
 }

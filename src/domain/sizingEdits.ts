@@ -1,6 +1,13 @@
 import type { Project } from './project';
 import { findRecord, removeRecord, upsertRecord } from './records';
-import type { EquipmentOption, ImprovementChoice, ImprovementKind, SizingPlan } from './sizingPlan';
+import type {
+  CoolingKind,
+  HeatingKind,
+  EquipmentOption,
+  ImprovementChoice,
+  ImprovementKind,
+  SizingPlan,
+} from './sizingPlan';
 
 export function updateSizingPlan(project: Project, changes: Partial<SizingPlan>): Project {
   return { ...project, sizing: { ...project.sizing, ...changes } };
@@ -17,6 +24,17 @@ export function saveOption(project: Project, option: EquipmentOption): Project {
     options: upsertRecord(options, option),
     chosenOptionId: options.length === 0 ? option.id : chosenOptionId,
   });
+}
+
+/** A cooling unit keeps the furnace or boiler that the previous cooling unit was paired with. */
+export function setMainUnit(
+  option: Partial<EquipmentOption>,
+  kind: CoolingKind | HeatingKind,
+): Partial<EquipmentOption> {
+  if (kind === 'furnace' || kind === 'boiler') {
+    return { ...option, coolingKind: undefined, heatingKind: kind };
+  }
+  return { ...option, coolingKind: kind, heatingKind: option.coolingKind && option.heatingKind };
 }
 
 export function deleteOption(project: Project, optionId: string): Project {

@@ -2,7 +2,7 @@ import type { LoadResult } from '../calculation/calculateLoads';
 import type { CalculatedProject } from '../calculation/calculateProject';
 import type { OptionEvaluation } from '../calculation/sizing/evaluateOption';
 import { evaluateProjectOption } from '../calculation/sizing/evaluateProjectOption';
-import { balanceChartLabels } from '../charts/balanceChart';
+import { BALANCE_CHART_TITLE } from '../charts/balanceChart';
 import { createFitGauge } from '../charts/fitGauge';
 import { findChosenOption } from '../domain/sizingEdits';
 import { improvementLabels } from '../domain/sizingLabels';
@@ -62,7 +62,7 @@ function renderFits(evaluation: OptionEvaluation, unitSystem: UnitSystem): Html 
 function renderBalance({ balance, option }: OptionEvaluation, unitSystem: UnitSystem): HtmlContent {
   if (!balance) return undefined;
   const { tiles, summary, note } = describeBalance(balance, option, unitSystem);
-  return renderSubsection(balanceChartLabels.title, [
+  return renderSubsection(BALANCE_CHART_TITLE, [
     html`<p class="description">${summary}</p>`,
     renderFigure(renderBalanceChart(balance, summary, unitSystem), note),
     renderTiles(tiles.map((tile) => ({ label: tile.label, value: joinQuantityParts(tile) }))),

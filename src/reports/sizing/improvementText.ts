@@ -22,8 +22,8 @@ export interface LoadComparison extends Comparison {
   service: NominalService;
   /** "12% less", or "No change". */
   change: string;
-  /** The lengths of two bars, as percentages of the longer one. */
-  barsPct: { before: number; after: number };
+  /** The lengths of two bars, as fractions of the longer one. */
+  barFractions: { before: number; after: number };
 }
 
 const loadLabels: Record<NominalService, string> = { heating: 'Heating', cooling: 'Cooling' };
@@ -60,10 +60,7 @@ export function compareLoads(
       before: format(beforeValue),
       after: format(afterValue),
       change: describeChange(beforeValue, afterValue),
-      barsPct: {
-        before: (100 * beforeValue) / largerValue,
-        after: (100 * afterValue) / largerValue,
-      },
+      barFractions: { before: beforeValue / largerValue, after: afterValue / largerValue },
     };
   });
 }
@@ -90,4 +87,9 @@ export function compareSizes(
     before: formatSmallestSize(before, service, unitSystem),
     after: formatSmallestSize(after, service, unitSystem),
   }));
+}
+
+/** Returns a comparison as a screen reader speaks it. */
+export function describeComparison({ label, before, after }: Comparison): string {
+  return before === after ? `${label}: stays at ${after}` : `${label}: from ${before} to ${after}`;
 }

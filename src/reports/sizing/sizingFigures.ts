@@ -1,9 +1,10 @@
 import type { HeatPumpBalance } from '../../calculation/sizing/heatPumpBalance';
 import {
   BALANCE_CHART_FONT_SIZE,
-  balanceChartLabels,
   createBalanceChart,
+  listBalanceLegend,
   type BalanceCallout,
+  type BalanceChart,
 } from '../../charts/balanceChart';
 import type { FitGauge } from '../../charts/fitGauge';
 import { lightColors as colors } from '../../theme/colors';
@@ -11,7 +12,7 @@ import type { UnitSystem } from '../../units/quantityKinds';
 import { html, type Html } from '../html/html';
 
 const chartSize = { width: 700, height: 220 };
-const LEGEND_ITEM_WIDTH = 140;
+const LEGEND_ITEM_WIDTH = 126;
 
 export function renderFitGauge({ rangeStartPct, rangeEndPct, markerPct }: FitGauge): Html {
   return html`<svg aria-hidden="true" width="100%" height="16" style="display:block">
@@ -27,7 +28,7 @@ export function renderFitGauge({ rangeStartPct, rangeEndPct, markerPct }: FitGau
   </svg>`;
 }
 
-function renderCallout({ marker, box, label }: BalanceCallout): Html {
+function renderCallout({ marker, box, label, labelAnchor }: BalanceCallout): Html {
   return html`<circle
       cx="${marker.x}"
       cy="${marker.y}"
@@ -45,8 +46,8 @@ function renderCallout({ marker, box, label }: BalanceCallout): Html {
       fill="${colors.panel}"
     />
     <text
-      x="${box.x + box.width / 2}"
-      y="${box.y + box.height / 2 + 4}"
+      x="${labelAnchor.x}"
+      y="${labelAnchor.y}"
       text-anchor="middle"
       font-weight="700"
       fill="${colors.onPanel}"
@@ -54,25 +55,11 @@ function renderCallout({ marker, box, label }: BalanceCallout): Html {
     >`;
 }
 
-function renderLegend(hasBackup: boolean): Html[] {
-  const items = [
-    { label: balanceChartLabels.heatLoss, color: colors.heatingGraphic, height: 3 },
-    { label: balanceChartLabels.output, color: colors.title, height: 3 },
-    ...(hasBackup
-      ? [{ label: balanceChartLabels.backup, color: colors.selection, height: 10 }]
-      : []),
-  ];
-  return items.map(({ label, color, height }, index) => {
+function renderLegend(chart: BalanceChart): Html[] {
+  return listBalanceLegend(chart).map(({ label, color }, index, items) => {
     const x = chartSize.width - (items.length - index) * LEGEND_ITEM_WIDTH;
-    return html`<rect
-        x="${x}"
-        y="${8 - height / 2}"
-        width="16"
-        height="${height}"
-        rx="1.5"
-        fill="${color}"
-      />
-      <text x="${x + 22}" y="12">${label}</text>`;
+    return html`<rect x="${x}" y="3" width="10" height="10" rx="3" fill="${colors[color]}" />
+      <text x="${x + 16}" y="12">${label}</text>`;
   });
 }
 
@@ -92,7 +79,7 @@ export function renderBalanceChart(
     fill="${colors.secondaryText}"
   >
     <text x="${plot.left - 8}" y="12" text-anchor="end">${chart.yUnit}</text>
-    ${renderLegend(backupPath !== undefined)}
+    ${renderLegend(chart)}
     ${chart.yTicks.map(
       ({ position, label }) =>
         html` <line
@@ -117,7 +104,7 @@ export function renderBalanceChart(
       stroke="${colors.fieldBorder}"
       stroke-dasharray="4 4"
     />
-    <text x="${design.position + 6}" y="${plot.bottom - 8}" font-weight="700">${design.label}</text>
+    <text x="${design.labelX}" y="12" font-weight="700">${design.label}</text>
     <path
       d="${chart.heatLossPath}"
       fill="none"

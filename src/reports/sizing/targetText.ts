@@ -24,7 +24,7 @@ import { fitSubjectLabels } from './fitText';
 export interface TargetRow {
   label: string;
   value: string;
-  note?: string;
+  note: string;
 }
 
 const matchNotes: Record<NominalMatch['status'], string> = {
