@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test';
+
+import type { Seed } from '../../dev/seedStorage';
+import type { Project } from '../../src/domain/project';
+import {
+  launchApp,
+  openProject,
+  openSection,
+  pressControl,
+  test,
+} from '../../test/browser/support/preview';
+import {
+  createInstalledUnit,
+  createSizedHouse,
+  furnaceAndAirConditionerOption,
+  heatPumpOption,
+} from '../../test/support/sizingFixtures';
+import { captureScreen, scrollToText } from './captureScreen';
+
+async function openSizing(page: Page, project: Project, seed: Seed = {}) {
+  await launchApp(page, { ...seed, projects: [project, ...(seed.projects ?? [])] });
+  await openProject(page, project.name);
+  await openSection(page, 'Equipment sizing');
+}
+
+test('sizes, options and improvements', async ({ page }) => {
+  const project = createSizedHouse({
+    options: [heatPumpOption, furnaceAndAirConditionerOption],
+    improvements: { wallInsulation: { isSelected: true }, airSealing: { isSelected: true } },
+  });
+  const equipment = [
+    createInstalledUnit({ capacity: '4 tons' }),
+    createInstalledUnit({ type: 'furnace', capacity: '100k' }),
+  ];
+  await openSizing(page, project, { equipment });
+  await captureScreen(page, 'sizing-heat-pump');
+  await scrollToText(page, 'Heating balance');
+  await captureScreen(page, 'sizing-balance');
+  await pressControl(page, '80k furnace + 3-ton AC');
+  await captureScreen(page, 'sizing-pair');
+  await pressControl(page, 'Sizes');
+  await captureScreen(page, 'sizing-sizes');
+  await pressControl(page, 'Improvements');
+  await captureScreen(page, 'sizing-improvements');
+  await scrollToText(page, 'All together');
+  await captureScreen(page, 'sizing-together');
+  await pressControl(page, 'Options');
+  await pressControl(page, 'Edit capacities');
+  await captureScreen(page, 'sizing-editor');
+});
+
+test('a copied option in a dry, mild climate, in SI', async ({ page }) => {
+  const name = 'Mitsubishi Hyper-Heat multi-zone outdoor unit with three ducted air handlers';
+  const source = createSizedHouse(
+    { options: [{ ...heatPumpOption, name }, furnaceAndAirConditionerOption] },
+    { id: 'source', name: 'Ortega residence', localConditions: { coolDesignF: 104 } },
+  );
+  const project = createSizedHouse(
+    {},
+    { blowerHeatBtuh: 1707, localConditions: { grainsDiff: -40, heatDesignF: 40 } },
+  );
+  await openSizing(page, project, { projects: [source], settings: { units: 'SI' } });
+  await captureScreen(page, 'sizing-si-sizes');
+  await pressControl(page, 'Options');
+  await captureScreen(page, 'sizing-empty');
+  await pressControl(page, 'Add option');
+  await pressControl(page, /^Copy from an earlier project/);
+  await pressControl(page, /^Ortega residence/);
+  await captureScreen(page, 'sizing-copy');
+  await pressControl(page, /^Mitsubishi/);
+  await captureScreen(page, 'sizing-si-copied');
+});
+
+test('a house with no heating load', async ({ page }) => {
+  const localConditions = { heatDesignF: 72 };
+  await openSizing(page, createSizedHouse({ options: [heatPumpOption] }, { localConditions }));
+  await captureScreen(page, 'sizing-no-heating');
+});
+
+test('a draft', async ({ page }) => {
+  await openSizing(page, createSizedHouse({}, { applianceBtuh: undefined }));
+  await captureScreen(page, 'sizing-draft');
+});
