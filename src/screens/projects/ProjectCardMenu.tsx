@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import type { ProjectSummary } from '../../storage/projects/projectSummaries';
 import { useShowToast } from '../../store/AppContext';
+import { useShareProjectFile } from '../backup/useShareProjectFile';
 import { useDuplicateProject } from './useDuplicateProject';
 
 interface ProjectCardMenuProps {
@@ -19,14 +20,15 @@ export function ProjectCardMenu({
   isUnreadable,
   onDelete,
   onDismiss,
-}: ProjectCardMenuProps): ReactElement | null {
+}: ProjectCardMenuProps): ReactNode {
   const navigation = useStackNavigation();
   const showToast = useShowToast();
   const openProject = (projectId: string): void => navigation.navigate('Workspace', { projectId });
   const duplicate = useDuplicateProject((copy) =>
     showToast({ message: `Created “${copy.name}”.` }),
   );
-  if (!summary) return null;
+  const sharing = useShareProjectFile();
+  if (!summary) return sharing.sheet;
 
   const deleteAction: SheetAction = {
     label: 'Delete',
@@ -37,6 +39,11 @@ export function ProjectCardMenu({
   const actions: SheetAction[] = [
     { label: 'Open', icon: 'folder-open-outline', onPress: () => openProject(summary.id) },
     { label: 'Duplicate', icon: 'content-copy', onPress: () => duplicate(summary.id) },
+    {
+      label: 'Share project file',
+      icon: 'share-variant-outline',
+      onPress: () => sharing.shareProjectFile(summary),
+    },
     deleteAction,
   ];
   return (

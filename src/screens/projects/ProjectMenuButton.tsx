@@ -6,6 +6,8 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import { useShowToast } from '../../store/AppContext';
 import { useProject } from '../../store/OpenProjectContext';
 import { useLayout } from '../../theme/useLayout';
+import { useShareProjectFile } from '../backup/useShareProjectFile';
+import { LinkedEquipmentSheet } from '../equipment/LinkedEquipmentSheet';
 import { RotateHouseSheet } from './RotateHouseSheet';
 import { useDuplicateProject } from './useDuplicateProject';
 
@@ -16,8 +18,9 @@ export function ProjectMenuButton({ onOpenSetup }: { onOpenSetup: () => void }):
   const { isSplit } = useLayout();
   const projectId = useProject((project) => project.id);
   const projectName = useProject((project) => project.name);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rotate'>();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'rotate' | 'equipment'>();
   const closeSheet = (): void => setOpenSheet(undefined);
+  const sharing = useShareProjectFile();
   const duplicate = useDuplicateProject((copy) => {
     navigation.replace('Workspace', { projectId: copy.id });
     showToast({ message: `Created “${copy.name}”.` });
@@ -39,10 +42,22 @@ export function ProjectMenuButton({ onOpenSetup }: { onOpenSetup: () => void }):
       onPress: () => setOpenSheet('rotate'),
     },
     {
+      label: 'Linked equipment',
+      help: 'The units recorded at this job',
+      icon: 'hvac',
+      onPress: () => setOpenSheet('equipment'),
+    },
+    {
       label: 'Duplicate',
       help: 'Continue in a copy of this project',
       icon: 'content-copy',
       onPress: () => duplicate(projectId),
+    },
+    {
+      label: 'Share project file',
+      help: 'To open on another device',
+      icon: 'share-variant-outline',
+      onPress: () => sharing.shareProjectFile({ id: projectId, name: projectName }),
     },
   ];
   return (
@@ -52,6 +67,10 @@ export function ProjectMenuButton({ onOpenSetup }: { onOpenSetup: () => void }):
         <ActionSheet title={projectName} actions={actions} onDismiss={closeSheet} />
       )}
       {openSheet === 'rotate' && <RotateHouseSheet onDismiss={closeSheet} />}
+      {openSheet === 'equipment' && (
+        <LinkedEquipmentSheet projectId={projectId} onDismiss={closeSheet} />
+      )}
+      {sharing.sheet}
     </>
   );
 }

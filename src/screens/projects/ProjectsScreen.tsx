@@ -8,6 +8,8 @@ import { TabHeader } from '../../components/TabHeader';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import type { Storage } from '../../storage/openStorage';
 import { useStorageQuery } from '../../store/useStorageQuery';
+import { useLayout } from '../../theme/useLayout';
+import { OpenFileButton } from '../backup/OpenFileButton';
 import { ProjectBrowser } from './ProjectBrowser';
 
 function countProjects(storage: Storage): Promise<number> {
@@ -16,6 +18,7 @@ function countProjects(storage: Storage): Promise<number> {
 
 export function ProjectsScreen(): ReactElement {
   const navigation = useStackNavigation();
+  const { isTablet } = useLayout();
   const projectCount = useStorageQuery('projects', countProjects);
   const isEmpty = projectCount.data === 0;
   // `ProjectBrowser` shows a failure to read, with Retry.
@@ -31,7 +34,10 @@ export function ProjectsScreen(): ReactElement {
   );
   return (
     <Column fills>
-      <TabHeader title="Projects">{isBrowsing && newProjectButton}</TabHeader>
+      <TabHeader title="Projects">
+        {isBrowsing && <OpenFileButton isCompact={!isTablet} />}
+        {isBrowsing && newProjectButton}
+      </TabHeader>
       {projectCount.status === 'loading' && <LoadingState label="Loading projects" />}
       {isBrowsing && <ProjectBrowser />}
       {isEmpty && (
@@ -41,6 +47,7 @@ export function ProjectsScreen(): ReactElement {
           message="Measure a house and see its heating and cooling loads as you go."
         >
           {newProjectButton}
+          <OpenFileButton />
         </EmptyState>
       )}
     </Column>
