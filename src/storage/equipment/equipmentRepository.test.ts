@@ -160,3 +160,35 @@ describe('queries', () => {
     expect(await equipment.getLastTechnician()).toBe('Dana');
   });
 });
+
+describe('update', () => {
+  it('applies concurrent changes one after the other', async () => {
+    await equipment.save(createStoredUnit());
+    await Promise.all([
+      equipment.update('unit', (unit) => ({ ...unit, make: 'York' })),
+      equipment.update('unit', (unit) => ({ ...unit, serial: 'A100' })),
+    ]);
+    expect(await equipment.load('unit')).toMatchObject({ make: 'York', serial: 'A100' });
+  });
+
+  it('rejects a unit that is not stored', async () => {
+    await expect(equipment.update('unit', (unit) => unit)).rejects.toThrow(RangeError);
+  });
+});
+
+describe('suggestSites', () => {
+  beforeEach(async () => {
+    for (const [index, site] of ['1 Elm Road', '2 Oak Lane', '3 Elm Court'].entries()) {
+      const updatedAt = `2026-01-0${index + 1}T00:00:00.000Z`;
+      await equipment.save(createStoredUnit({ id: `unit-${index}`, site, updatedAt }));
+    }
+  });
+
+  it.each([
+    ['', ['3 Elm Court', '2 Oak Lane']],
+    ['ELM', ['3 Elm Court', '1 Elm Road']],
+    ['2 Oak Lane', []],
+  ])('suggests for "%s" the sites %j', async (text, expectedSites) => {
+    expect(await equipment.suggestSites(text, 2)).toEqual(expectedSites);
+  });
+});
