@@ -17,7 +17,7 @@ export interface ProjectSaver {
   delete(id: string, linkedEquipment: LinkedEquipmentAction): Promise<void>;
 }
 
-function getCardTotals(result: ProjectResult): ProjectTotals {
+export function getCardTotals(result: ProjectResult): ProjectTotals {
   if (result.status !== 'calculated') return result;
   const { heatingBtuh, sensibleBtuh, latentBtuh } = result.loads.totals;
   const isDraft = result.draftReasons.length > 0;
