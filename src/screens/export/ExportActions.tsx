@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { Divider } from '../../components/Divider';
 import { Grid } from '../../components/Grid';
 import type { ReportOptions } from './createReportFiles';
 import { ExportStatus } from './ExportStatus';
@@ -27,7 +29,8 @@ export function ExportActions({ options }: { options: ReportOptions }): ReactEle
   });
 
   return (
-    <>
+    <Column gap="sm">
+      <Divider />
       <ExportStatus state={state} hasMailAccount={hasMailAccount} onRetry={startExport} />
       {hasMailAccount && (
         <Button label="Email" icon="email-outline" variant="primary" {...getActionProps('email')} />
@@ -46,6 +49,6 @@ export function ExportActions({ options }: { options: ReportOptions }): ReactEle
           {...getActionProps('save')}
         />
       </Grid>
-    </>
+    </Column>
   );
 }

@@ -6,10 +6,14 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useUnitSystem } from '../../store/AppContext';
 import { useLiveResult, useProject } from '../../store/OpenProjectContext';
+import { useTheme } from '../../theme/ThemeProvider';
 import type { ReportOptions } from './createReportFiles';
 import { ExportActions } from './ExportActions';
 import { NothingToExport } from './NothingToExport';
 import { ReportOptionFields } from './ReportOptionFields';
+
+/** With larger text the actions could fill a small phone, so they scroll with the options. */
+const MAX_FIXED_ACTIONS_FONT_SCALE = 1.3;
 
 interface ExportSheetProps {
   onCompleteDraft: () => void;
@@ -24,6 +28,7 @@ export function ExportSheet({
 }: ExportSheetProps): ReactElement {
   const result = useLiveResult();
   const unitSystem = useUnitSystem();
+  const hasFixedActions = useTheme().fontScale <= MAX_FIXED_ACTIONS_FONT_SCALE;
   const projectName = useProject((project) => project.name);
   const [options, setOptions] = useState<ReportOptions>({
     format: 'pdf',
@@ -42,8 +47,9 @@ export function ExportSheet({
   const openItems = result.draftReasons.map(
     (reason) => describeDraftReason(reason, unitSystem).title,
   );
+  const actions = <ExportActions options={options} />;
   return (
-    <Sheet {...sheetProps} footer={<ExportActions options={options} />}>
+    <Sheet {...sheetProps} footer={hasFixedActions && actions}>
       {openItems.length > 0 && (
         <Notice
           tone="warning"
@@ -54,6 +60,7 @@ export function ExportSheet({
         </Notice>
       )}
       <ReportOptionFields options={options} onChange={setOptions} onEditCompany={onEditCompany} />
+      {!hasFixedActions && actions}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '../../components/Column';
 import { SwitchField } from '../../components/fields/SwitchField';
@@ -6,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { getPageLayout } from '../../reports/html/pageLayout';
 import type { PaperSize } from '../../services/Printer';
 import { useCompany, useServices } from '../../store/AppContext';
+import { BORDER_WIDTH, spacing } from '../../theme/metrics';
 import type { ReportOptions } from './createReportFiles';
 import { FormatOption } from './FormatOption';
 
@@ -42,22 +44,28 @@ export function ReportOptionFields({
           onPress={() => onChange({ ...options, format: 'html' })}
         />
       </Column>
-      {options.format === 'html' && (
-        <SwitchField
-          label="Add line items"
-          help="A second CSV with the arithmetic of every load"
-          value={options.includesLineItems}
-          onChange={(includesLineItems) => onChange({ ...options, includesLineItems })}
+      <Column gap="xs" style={styles.details}>
+        {options.format === 'html' && (
+          <SwitchField
+            label="Add line items"
+            help="A second CSV with all the arithmetic"
+            value={options.includesLineItems}
+            onChange={(includesLineItems) => onChange({ ...options, includesLineItems })}
+          />
+        )}
+        <ListRow
+          icon="domain"
+          title={company.name || 'Add your company'}
+          subtitle={
+            company.name ? 'Shown at the top of the report' : 'Put your name and logo on the report'
+          }
+          onPress={onEditCompany}
         />
-      )}
-      <ListRow
-        icon="domain"
-        title={company.name || 'Add your company'}
-        subtitle={
-          company.name ? 'Shown at the top of the report' : 'Put your name and logo on the report'
-        }
-        onPress={onEditCompany}
-      />
+      </Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { paddingTop: spacing.xs, paddingHorizontal: spacing.md + BORDER_WIDTH },
+});
