@@ -12,7 +12,7 @@ export function FrontDirectionField({ editor }: { editor: Editor<Project> }): Re
   const help =
     editor.value.rooms.length > 0
       ? 'Rooms keep their directions. To turn them too, use Rotate house in the project menu.'
-      : 'The way you look when you step out of the front door.';
+      : 'The direction you face when you step out of the front door.';
   return (
     <Column gap="md">
       <CompassField label="Front faces (optional)" help={help} {...binding} />

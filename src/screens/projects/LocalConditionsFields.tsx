@@ -16,8 +16,8 @@ import { hasLocalConditions } from '../../templates/changeCity';
 const fields: { key: keyof LocalConditions; rule: QuantityRule; help: string }[] = [
   { key: 'heatDesignF', rule: quantityRules.temperature, help: 'The 99% outdoor dry bulb.' },
   { key: 'coolDesignF', rule: quantityRules.temperature, help: 'The 1% outdoor dry bulb.' },
-  { key: 'dailyRangeF', rule: quantityRules.dailyRange, help: 'Afternoon high minus night low.' },
-  { key: 'grainsDiff', rule: quantityRules.grains, help: 'Outdoor minus indoor moisture.' },
+  { key: 'dailyRangeF', rule: quantityRules.dailyRange, help: 'Day high minus night low.' },
+  { key: 'grainsDiff', rule: quantityRules.grains, help: 'Outdoors minus indoors.' },
   { key: 'lat', rule: quantityRules.latitude, help: 'Negative south of the equator.' },
   { key: 'elevationFt', rule: quantityRules.elevation, help: 'Of the house, above sea level.' },
 ];

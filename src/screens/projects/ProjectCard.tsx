@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -38,18 +38,29 @@ export const ProjectCard = memo(function ProjectCard({
   onDelete,
 }: ProjectCardProps): ReactElement {
   const navigation = useStackNavigation();
+  const [isSwiping, setIsSwiping] = useState(false);
   const { id: projectId, name } = summary;
   const content = getCardContent(summary, failure, useUnitSystem());
   const subtitle = formatCardSubtitle(summary);
   const isDraft = content.kind === 'figures' && content.isDraft;
   const controlsWidth = TOUCH_TARGET_SIZE + (isDraft ? DRAFT_BUTTON_WIDTH : 0);
 
+  /** The release that ends a swipe must not also count as a tap. */
+  const ignoreWhileSwiping = (action: () => void) => (): void => {
+    if (!isSwiping) action();
+  };
+
   return (
-    <SwipeToDelete gestureId={`swipe-${projectId}`} onDelete={() => onDelete(summary)}>
+    <SwipeToDelete
+      gestureId={`swipe-${projectId}`}
+      onDelete={() => onDelete(summary)}
+      isSwiping={isSwiping}
+      onSwipingChange={setIsSwiping}
+    >
       <Card style={styles.card}>
         <Touchable
           label={`Open ${name}, ${subtitle}, ${describeCardContent(content)}, ${lastEdited}`}
-          onPress={() => navigation.navigate('Workspace', { projectId })}
+          onPress={ignoreWhileSwiping(() => navigation.navigate('Workspace', { projectId }))}
           style={styles.body}
         >
           <Row gap="md" style={styles.heading}>
@@ -74,9 +85,9 @@ export const ProjectCard = memo(function ProjectCard({
           {isDraft && (
             <Touchable
               label={`Draft: see what ${name} is missing`}
-              onPress={() =>
-                navigation.navigate('Workspace', { projectId, screen: 'Draft', initial: false })
-              }
+              onPress={ignoreWhileSwiping(() =>
+                navigation.navigate('Workspace', { projectId, screen: 'Draft', initial: false }),
+              )}
               style={styles.draftButton}
             >
               <Badge label="Draft" tone="warning" />
@@ -86,7 +97,7 @@ export const ProjectCard = memo(function ProjectCard({
             icon="dots-horizontal"
             label={`More actions for ${name}`}
             color="secondaryText"
-            onPress={() => onOpenMenu(summary)}
+            onPress={ignoreWhileSwiping(() => onOpenMenu(summary))}
           />
         </Row>
       </Card>

@@ -19,35 +19,52 @@ interface SwipeToDeleteProps extends PropsWithChildren {
   gestureId: string;
   /** Called when a swipe to the left ends far enough. The card slides back either way. */
   onDelete: () => void;
+  /** True from the start of a swipe until the card is back in place. */
+  isSwiping: boolean;
+  onSwipingChange: (isSwiping: boolean) => void;
 }
 
-export function SwipeToDelete({ gestureId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  gestureId,
+  onDelete,
+  isSwiping,
+  onSwipingChange,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const swipe = Gesture.Pan()
     .withTestId(gestureId)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      scheduleOnRN(onSwipingChange, true);
+    })
     .onUpdate(({ translationX }) => {
       offset.set(Math.min(0, Math.max(-MAX_DISTANCE, translationX)));
     })
     .onEnd(({ translationX }, isCompleted) => {
       if (isCompleted && translationX <= -DELETE_DISTANCE) scheduleOnRN(onDelete);
-      offset.set(withTiming(0));
+      offset.set(
+        withTiming(0, undefined, (isFinished) => {
+          if (isFinished) scheduleOnRN(onSwipingChange, false);
+        }),
+      );
     });
   const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const actionStyle = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }));
 
   return (
-    <View style={styles.container}>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.action, actionStyle]}>
-        <View style={styles.actionLabel}>
-          <Icon name="trash-can-outline" size={26} color="onDestructive" />
-          <AppText variant="label" color="onDestructive" maxScale={1.3}>
-            Delete
-          </AppText>
+    <View style={[styles.container, isSwiping && styles.clipped]}>
+      {isSwiping && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.action]}>
+          <View style={styles.actionLabel}>
+            <Icon name="trash-can-outline" size={26} color="onDestructive" />
+            <AppText variant="label" color="onDestructive" maxScale={1.3}>
+              Delete
+            </AppText>
+          </View>
         </View>
-      </Animated.View>
+      )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.container, cardStyle]}>{children}</Animated.View>
       </GestureDetector>
@@ -57,6 +74,8 @@ export function SwipeToDelete({ gestureId, onDelete, children }: SwipeToDeletePr
 
 const useStyles = createStylesHook((colors) => ({
   container: { flexGrow: 1 },
+  // Keeps the card from sliding over the column beside it.
+  clipped: { overflow: 'hidden', borderRadius: radii.card },
   action: {
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -148,6 +148,13 @@ describe('deleting', () => {
     expect(screen.queryByText('Delete “14 Alder Street”?')).toBeNull();
   });
 
+  it('leaves the card ready to open after a short swipe', async () => {
+    const services = await renderApp({ projects: [alder] });
+    await swipeCard(alder.id, -40);
+    await openProject(alder.name);
+    expect(services.errorReporter.screens.at(-1)).toBe('Sections');
+  });
+
   it('keeps the project on Cancel', async () => {
     await renderApp({ projects: [alder] });
     await askToDelete(alder.name);
