@@ -10,7 +10,6 @@ const HOURS_BETWEEN_TICKS = 2;
 
 export const glassCurveLabels = {
   title: 'Glass gain by hour',
-  curve: 'Hourly gain',
   peak: 'Sunniest hour',
   mean: 'Daily average',
   limit: 'Average + 30%',

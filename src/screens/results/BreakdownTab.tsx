@@ -11,6 +11,7 @@ import { createBreakdownTable, type BreakdownRow } from '../../reports/breakdown
 import type { DisplayLoadColumn } from '../../reports/displayTotals';
 import { WHOLE_HOUSE_ROOM_NAME } from '../../domain/roomNames';
 import { explainBreakdownFigure } from '../../reports/lineItemText';
+import { loadColumns } from '../../reports/roomsGrid';
 import { useUnitSystem } from '../../store/AppContext';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -21,7 +22,6 @@ import { useContentWidth, useIsWide } from './useContentWidth';
 
 /** The narrowest page, at 100% text, that holds a name and three figures in a line. */
 const MIN_TABLE_WIDTH = 320;
-const wideColumns: readonly DisplayLoadColumn[] = [...loadKinds, 'cooling'];
 
 export function BreakdownTab({ result }: { result: CalculatedProject }): ReactElement {
   const unitSystem = useUnitSystem();
@@ -30,7 +30,7 @@ export function BreakdownTab({ result }: { result: CalculatedProject }): ReactEl
   const [isExpanded, setIsExpanded] = useState(false);
   const [explanation, setExplanation] = useState<FigureExplanation>();
   const { rows, totals } = createBreakdownTable(result.loads, unitSystem);
-  const columns = isWide ? wideColumns : loadKinds;
+  const columns: readonly DisplayLoadColumn[] = isWide ? loadColumns : loadKinds;
 
   function explainRow(row: BreakdownRow, column: DisplayLoadColumn): void {
     const items = explainBreakdownFigure(result, [row], column, unitSystem);

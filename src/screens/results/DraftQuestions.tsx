@@ -13,7 +13,7 @@ import { getQuestionId, questionIds, type QuestionId } from './questions';
 const systemQuestions = {
   airLeakage: {
     title: 'Air leakage',
-    prompt: 'It counts as zero until it is entered.',
+    prompt: 'Outside air that leaks in adds to both heating and cooling.',
     Fields: AirLeakageFields,
   },
   ducts: {
@@ -23,7 +23,7 @@ const systemQuestions = {
   },
   appliances: {
     title: 'Appliances',
-    prompt: 'Heat from the kitchen and other appliances adds to the cooling load.',
+    prompt: 'They add to the cooling load only.',
     Fields: ApplianceFields,
   },
 };

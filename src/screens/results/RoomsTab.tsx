@@ -6,6 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CalculatedProject } from '../../calculation/calculateProject';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Notice } from '../../components/Notice';
+import { ScrollPage } from '../../components/ScrollPage';
+import { useStackNavigation } from '../../components/useStackNavigation';
 import { WHOLE_HOUSE_ROOM_NAME } from '../../domain/roomNames';
 import type { FigureColumn } from '../../reports/figureColumns';
 import { createRoomsTable, type RoomRow } from '../../reports/roomsTable';
@@ -23,12 +27,11 @@ import { useIsWide } from './useContentWidth';
 const houseColumns = ['heating', 'sensible', 'latent', 'heatingAirflow', 'coolingAirflow'] as const;
 const roomColumns: readonly FigureColumn[] = [...houseColumns, 'glassPeak'];
 
-const ROOM_MODE_NOTE =
+const TABLE_NOTE =
   'Tap any figure to see its arithmetic. Size a duct for the larger of a room’s two airflows. Glass peak is the room’s own, for zoned systems, and is not part of any total.';
-const BLOCK_MODE_NOTE =
-  'This project is calculated as one block. Choose room by room in Setup to see each room’s load and airflow.';
 
 export function RoomsTab({ result }: { result: CalculatedProject }): ReactElement {
+  const navigation = useStackNavigation();
   const unitSystem = useUnitSystem();
   const { gutter } = useLayout();
   const insets = useSafeAreaInsets();
@@ -66,32 +69,54 @@ export function RoomsTab({ result }: { result: CalculatedProject }): ReactElemen
       }}
     />
   );
-  const note = (
-    <AppText variant="secondary" style={styles.note}>
-      {isBlock ? BLOCK_MODE_NOTE : ROOM_MODE_NOTE}
-    </AppText>
+  const header = !isStacked && <FigureHeader title="Room" columns={columns} />;
+  const sheet = explanation && (
+    <LineItemSheet explanation={explanation} onDismiss={() => setExplanation(undefined)} />
   );
+
+  if (isBlock) {
+    return (
+      <ScrollPage>
+        <Card style={styles.table}>
+          {header}
+          {totalRow}
+        </Card>
+        <Notice
+          tone="neutral"
+          title="The rooms are summed"
+          message="To see each room’s load and airflow, choose Room by room in Setup."
+        >
+          <Chip label="Go to Setup" onPress={() => navigation.navigate('Setup')} />
+        </Notice>
+        {sheet}
+      </ScrollPage>
+    );
+  }
+
   const marginBottom = Math.max(insets.bottom, spacing.md);
   return (
-    <Card style={[styles.table, { marginHorizontal: gutter, marginBottom }]}>
-      {!isStacked && <FigureHeader title="Room" columns={columns} />}
+    <Card style={[styles.table, styles.fullHeight, { marginHorizontal: gutter, marginBottom }]}>
+      {header}
       <FlashList
-        data={isBlock ? [] : rows}
+        data={rows}
         keyExtractor={(row) => row.id}
         renderItem={renderRoom}
-        ListHeaderComponent={isStacked || isBlock ? totalRow : undefined}
-        ListFooterComponent={note}
+        ListHeaderComponent={isStacked ? totalRow : undefined}
+        ListFooterComponent={
+          <AppText variant="secondary" style={styles.note}>
+            {TABLE_NOTE}
+          </AppText>
+        }
         showsVerticalScrollIndicator={false}
       />
-      {!isStacked && !isBlock && totalRow}
-      {explanation && (
-        <LineItemSheet explanation={explanation} onDismiss={() => setExplanation(undefined)} />
-      )}
+      {!isStacked && totalRow}
+      {sheet}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { flex: 1, gap: 0, marginTop: spacing.md, paddingVertical: 0 },
+  table: { gap: 0, paddingVertical: 0 },
+  fullHeight: { flex: 1, marginTop: spacing.md },
   note: { paddingVertical: spacing.md },
 });
