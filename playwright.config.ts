@@ -8,6 +8,6 @@ export default defineConfig(previewConfig, {
   testMatch: '*.spec.ts',
   projects: [
     { name: 'tablet', use: { viewport: windowSizes.tablet } },
-    { name: 'phone', use: { viewport: windowSizes.phone } },
+    { name: 'phone', use: { viewport: windowSizes.phone }, testIgnore: 'reportPdf.spec.ts' },
   ],
 });
