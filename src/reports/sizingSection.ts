@@ -43,7 +43,7 @@ function renderFits(evaluation: OptionEvaluation, unitSystem: UnitSystem): Html 
           title,
           renderBadge(verdict.label, verdict.tone),
           gauge && renderFitGauge(gauge),
-          [sentence, advice && renderNote(advice)],
+          [sentence, advice?.split('\n').map(renderNote)],
         ],
       };
     },

@@ -1,3 +1,4 @@
+import { locateCapacity } from '../../calculation/sizing/capacityRanges';
 import type { Fit, FitSubject, OptionEvaluation } from '../../calculation/sizing/evaluateOption';
 import type { SizingLoads } from '../../calculation/sizing/sizingLoads';
 import { unitKindLabels } from '../../domain/sizingLabels';
@@ -5,7 +6,6 @@ import type { EquipmentOption } from '../../domain/sizingPlan';
 import type { Tone } from '../../theme/colors';
 import { formatNumber, formatQuantity } from '../../units/formatQuantity';
 import type { UnitSystem } from '../../units/quantityKinds';
-import { removeFloatError } from '../../units/rounding';
 import { formatCapacityRange } from './capacityText';
 
 export const FIT_TITLE = 'Fit to this house';
@@ -72,8 +72,14 @@ function selectVerdict(fit: Fit, { heatingKind }: EquipmentOption): Verdict {
     : { label: 'Needs backup', tone: 'warning' };
 }
 
-/** Rounds away from the range, so that 115.2% never reads as the acceptable 115%. */
-const percentRounders = { below: Math.floor, within: Math.round, above: Math.ceil };
+/** Rounds away from the range where rounding would cross a limit: 115.2% never reads as 115%. */
+function roundLoadPercent(capacityBtuh: number, { loadBtuh, range, status }: Fit): number {
+  const percent = (100 * capacityBtuh) / loadBtuh;
+  const nearestPercent = Math.round(percent);
+  const isNearestWithin = locateCapacity((nearestPercent * loadBtuh) / 100, range) === 'within';
+  if (status === 'within' || !isNearestWithin) return nearestPercent;
+  return status === 'below' ? Math.floor(percent) : Math.ceil(percent);
+}
 
 function describeFit(fit: Fit, option: EquipmentOption, unitSystem: UnitSystem): FitText {
   const title =
@@ -89,13 +95,13 @@ function describeFit(fit: Fit, option: EquipmentOption, unitSystem: UnitSystem):
     return { title, verdict, sentence: isRated ? 'Enter its heating capacity.' : rangeSentence };
   }
   const capacity = formatQuantity(fit.capacityBtuh, 'heatFlow', unitSystem);
-  const percent = removeFloatError((100 * fit.capacityBtuh) / fit.loadBtuh);
+  const percent = roundLoadPercent(fit.capacityBtuh, fit);
   const consequence = consequences[fit.subject][fit.status];
   return {
     title,
     verdict,
-    sentence: `${capacity} is ${formatNumber(percentRounders[fit.status](percent), 0)}% of the load`,
-    advice: consequence && `${consequence} ${rangeSentence}`,
+    sentence: `${capacity} is ${formatNumber(percent, 0)}% of the load`,
+    advice: consequence && `${consequence}\n${rangeSentence}`,
   };
 }
 

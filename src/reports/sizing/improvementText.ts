@@ -10,7 +10,7 @@ import type { UnitSystem } from '../../units/quantityKinds';
 import { getDisplayTotals } from '../displayTotals';
 import { formatNominalMatch, type NominalService } from './capacityText';
 
-export const IMPROVEMENT_SIZES_NOTE = `Sizes are the smallest nominal ones that cover the load, with a ${furnaceEfficienciesPct.condensing}% furnace. They are a starting point.`;
+export const IMPROVEMENT_SIZES_NOTE = `Sizes are the smallest nominal ones that are not too small, with a ${furnaceEfficienciesPct.condensing}% furnace. They are a starting point.`;
 
 export interface Comparison {
   label: string;

@@ -12,7 +12,7 @@ import type { UnitSystem } from '../../units/quantityKinds';
 import { html, type Html } from '../html/html';
 
 const chartSize = { width: 700, height: 220 };
-const LEGEND_ITEM_WIDTH = 126;
+const legendSize = { itemWidth: 140, height: 20 };
 
 export function renderFitGauge({ rangeStartPct, rangeEndPct, markerPct }: FitGauge): Html {
   return html`<svg aria-hidden="true" width="100%" height="16" style="display:block">
@@ -56,10 +56,17 @@ function renderCallout({ marker, box, label, labelAnchor }: BalanceCallout): Htm
 }
 
 function renderLegend(chart: BalanceChart): Html[] {
-  return listBalanceLegend(chart).map(({ label, color }, index, items) => {
-    const x = chartSize.width - (items.length - index) * LEGEND_ITEM_WIDTH;
-    return html`<rect x="${x}" y="3" width="10" height="10" rx="3" fill="${colors[color]}" />
-      <text x="${x + 16}" y="12">${label}</text>`;
+  return listBalanceLegend(chart).map(({ label, color }, index) => {
+    const x = chart.plot.left + index * legendSize.itemWidth;
+    return html`<rect
+        x="${x}"
+        y="${chartSize.height + 2}"
+        width="10"
+        height="10"
+        rx="3"
+        fill="${colors[color]}"
+      />
+      <text x="${x + 16}" y="${chartSize.height + 11}">${label}</text>`;
   });
 }
 
@@ -73,7 +80,7 @@ export function renderBalanceChart(
   return html`<svg
     role="img"
     aria-label="${summary}"
-    viewBox="0 0 ${chartSize.width} ${chartSize.height}"
+    viewBox="0 0 ${chartSize.width} ${chartSize.height + legendSize.height}"
     width="100%"
     font-size="${BALANCE_CHART_FONT_SIZE}"
     fill="${colors.secondaryText}"

@@ -38,6 +38,11 @@ it('does not round a capacity just past its limit to the limit', () => {
   });
 });
 
+it('rounds a capacity far past its limit to the nearest percent', () => {
+  const [fit] = describeFits(evaluate({ ...heatPump, totalCoolingBtuh: 48_010 }), 'IP');
+  expect(fit?.sentence).toBe('48,010 Btuh is 192% of the load');
+});
+
 it('states the balance point and the backup heat in Btuh and kW', () => {
   const { summary, tiles } = describeBalance(evaluate(heatPump).balance!, heatPump, 'IP');
   expect(summary).toBe(

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 
 import type { HeatPumpBalance } from '../../calculation/sizing/heatPumpBalance';
@@ -106,7 +106,7 @@ export function BalancePlot({ balance, summary, width }: BalancePlotProps): Reac
           )}
         </Svg>
       </View>
-      <Row wraps gap="md" justify="center">
+      <Row wraps gap="md" justify="center" style={styles.legend}>
         {listBalanceLegend(chart).map(({ label, color }) => (
           <Row key={label}>
             <Swatch color={colors[color]} />
@@ -117,3 +117,5 @@ export function BalancePlot({ balance, summary, width }: BalancePlotProps): Reac
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ legend: { rowGap: 2 } });

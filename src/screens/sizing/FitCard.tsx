@@ -14,18 +14,21 @@ import { spacing } from '../../theme/metrics';
 import { ColdWinterQuestion } from './ColdWinterQuestion';
 import { FitRow } from './FitRow';
 
+interface FitCardProps extends PropsWithChildren {
+  evaluation: OptionEvaluation;
+  /** Whether the card spans a page that has room for two gauges side by side. */
+  isWide: boolean;
+}
+
 /** The verdicts of one option. Its children are the option's actions. */
-export function FitCard({
-  evaluation,
-  children,
-}: PropsWithChildren<{ evaluation: OptionEvaluation }>): ReactElement {
+export function FitCard({ evaluation, isWide, children }: FitCardProps): ReactElement {
   const unitSystem = useUnitSystem();
   const { option, loads } = evaluation;
   const blowerNote = option.coolingKind && describeExcludedBlowerHeat(loads, unitSystem);
   return (
     <Card style={styles.card}>
       <Section title={FIT_TITLE}>
-        <Grid minItemWidth={300} gap="lg">
+        <Grid minItemWidth={300} gap={isWide ? 'xl' : 'lg'}>
           {describeFits(evaluation, unitSystem).map(({ fit, ...text }) => (
             <FitRow key={fit.subject} text={text} gauge={createFitGauge(fit)} />
           ))}

@@ -21,6 +21,8 @@ import type { OfferedImprovement } from '../../templates/improvements/evaluateIm
 import { spacing } from '../../theme/metrics';
 import { ComparisonRow } from './ComparisonRow';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const icons: Record<ImprovementKind, IconName> = {
   atticInsulation: 'home-roof',
   wallInsulation: 'wall',
@@ -44,7 +46,9 @@ export function ImprovementCard({
   const { editProject } = useProjectActions();
   const choice = useProject((project) => project.sizing.improvements?.[kind]);
   const loadComparisons = compareLoads(surveyedLoads, loads, unitSystem);
-  const effects = loadComparisons.map(({ label, change }) => `${label} ${change}`.toLowerCase());
+  const effects = loadComparisons.map(({ label, change }) =>
+    `${label} ${change}`.toLowerCase().replace(/ /g, NO_BREAK_SPACE),
+  );
 
   function updateChoice(changes: ImprovementChoice): void {
     editProject((project) => updateImprovement(project, kind, changes));

@@ -5,6 +5,7 @@ import type { CalculatedProject } from '../../calculation/calculateProject';
 import { evaluateProjectOption } from '../../calculation/sizing/evaluateProjectOption';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
 import { ScrollPage } from '../../components/ScrollPage';
@@ -56,7 +57,7 @@ export function OptionsTab({
 
   const evaluation = evaluateProjectOption(option, result);
   const fitCard = (
-    <FitCard evaluation={evaluation}>
+    <FitCard evaluation={evaluation} isWide={isSideBySide && !evaluation.balance}>
       <OptionActions optionId={option.id} isChosen={option.id === plan.chosenOptionId} />
     </FitCard>
   );
@@ -87,10 +88,10 @@ export function OptionsTab({
       {balanceCard && isSideBySide ? (
         <SideBySide main={balanceCard} side={fitCard} />
       ) : (
-        <>
+        <Column gap="md">
           {fitCard}
           {balanceCard}
-        </>
+        </Column>
       )}
       <InstalledComparison result={result} />
     </ScrollPage>

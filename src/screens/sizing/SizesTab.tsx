@@ -58,7 +58,6 @@ export function SizesTab({ result, onAddOption }: SizesTabProps): ReactElement {
           </TargetCard>
         </Grid>
       </Section>
-      <InstalledComparison result={result} />
       <Card>
         <Grid minItemWidth={260}>
           <AppText variant="bodySmall" color="secondaryText">
@@ -68,6 +67,7 @@ export function SizesTab({ result, onAddOption }: SizesTabProps): ReactElement {
           <Button label="Add option" icon="plus" variant="navy" onPress={onAddOption} />
         </Grid>
       </Card>
+      <InstalledComparison result={result} />
     </ScrollPage>
   );
 }

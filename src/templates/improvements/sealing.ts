@@ -45,7 +45,7 @@ function createReductionTargets(
     }
     return {
       id: `less${reductionPct}`,
-      label: `${reductionPct}%`,
+      label: `Cut ${reductionPct}%`,
       changes: [`${subject} falls by ${reductionPct}%`],
       apply: (project) => ({ ...project, ...reducedInputs }),
     };
@@ -83,7 +83,7 @@ export function createAirSealingOffer({ project, loads }: CalculatedProject): Im
   };
   const hasLeakage = winter.ach > 0 || summer.ach > 0;
   return {
-    targetLabel: 'Cut air leakage by',
+    targetLabel: 'Air leakage',
     targets: hasLeakage ? createReductionTargets(inputs, leakageFields, 'Air leakage') : [],
     suggestedTargetId: SUGGESTED_REDUCTION_ID,
     unavailableReason: 'The house has no air leakage to seal.',
@@ -116,7 +116,7 @@ export function createDuctSealingOffer({ project, loads }: CalculatedProject): I
   }
   const hasLoss = losses.some((loss) => loss.value > 0);
   return {
-    targetLabel: 'Cut duct loss by',
+    targetLabel: 'Duct loss',
     targets: hasLoss ? createReductionTargets(project, ductLossFields, 'Duct loss') : [],
     suggestedTargetId: SUGGESTED_REDUCTION_ID,
     unavailableReason: 'This home has no ducts outside the living space.',
