@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { bindField, type Editor } from '../../components/fields/editor';
-import { NumberField } from '../../components/fields/NumberField';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { Grid } from '../../components/Grid';
 import { Section } from '../../components/Section';
-import { quantityRules } from '../../domain/quantityRules';
 import type { CapacityConditions, EquipmentOption } from '../../domain/sizingPlan';
 import { fitSubjectLabels } from '../../reports/sizing/fitText';
 import { useUnitSystem } from '../../store/AppContext';
 import { useProject } from '../../store/OpenProjectContext';
 import { formatQuantity } from '../../units/formatQuantity';
 import type { UnitSystem } from '../../units/quantityKinds';
+import { CapacityField } from './CapacityField';
 
 interface CoolingCapacityFieldsProps {
   editor: Editor<Partial<EquipmentOption>>;
@@ -37,16 +36,12 @@ export function CoolingCapacityFields({ editor, site }: CoolingCapacityFieldsPro
           Use the maker’s performance table at {conditions}, not the nominal size.
         </AppText>
         <Grid>
-          <NumberField
+          <CapacityField
             label={fitSubjectLabels.totalCooling}
-            isOptional
-            rule={quantityRules.capacity}
             {...bindField(editor, 'totalCoolingBtuh')}
           />
-          <NumberField
+          <CapacityField
             label={fitSubjectLabels.sensibleCooling}
-            isOptional
-            rule={quantityRules.capacity}
             {...bindField(editor, 'sensibleCoolingBtuh')}
           />
         </Grid>

@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { quantityRules } from '../../domain/quantityRules';
 import { unitKindLabels } from '../../domain/sizingLabels';
 import type { EquipmentOption, HeatingKind } from '../../domain/sizingPlan';
+import { CapacityField } from './CapacityField';
 
 interface FurnaceCapacityFieldsProps {
   editor: Editor<Partial<EquipmentOption>>;
@@ -21,10 +22,8 @@ export function FurnaceCapacityFields({ editor, kind }: FurnaceCapacityFieldsPro
     <Section title={`${unitKindLabels[kind]} capacity`}>
       <Card>
         <Grid>
-          <NumberField
+          <CapacityField
             label="Input"
-            isOptional
-            rule={quantityRules.capacity}
             {...bindUpdate(editor, 'heatingInputBtuh', (option, heatingInputBtuh?: number) => ({
               ...option,
               heatingInputBtuh,
@@ -37,11 +36,9 @@ export function FurnaceCapacityFields({ editor, kind }: FurnaceCapacityFieldsPro
             rule={quantityRules.efficiency}
             {...bindField(editor, 'efficiencyPct')}
           />
-          <NumberField
+          <CapacityField
             label="Output"
             help="In place of the other two"
-            isOptional
-            rule={quantityRules.capacity}
             defaultValue={findHeatingOutputBtuh(editor.value)}
             {...bindUpdate(editor, 'heatingOutputBtuh', (option, heatingOutputBtuh?: number) => ({
               ...option,

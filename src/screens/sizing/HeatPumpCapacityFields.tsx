@@ -6,13 +6,12 @@ import {
 } from '../../calculation/sizing/heatPumpBalance';
 import { Card } from '../../components/Card';
 import { bindField, type Editor } from '../../components/fields/editor';
-import { NumberField } from '../../components/fields/NumberField';
 import { Grid } from '../../components/Grid';
 import { Section } from '../../components/Section';
-import { quantityRules } from '../../domain/quantityRules';
 import type { EquipmentOption } from '../../domain/sizingPlan';
 import { useUnitSystem } from '../../store/AppContext';
 import { formatQuantity } from '../../units/formatQuantity';
+import { CapacityField } from './CapacityField';
 
 export function HeatPumpCapacityFields({
   editor,
@@ -27,27 +26,21 @@ export function HeatPumpCapacityFields({
     <Section title="Heat pump heating capacity">
       <Card>
         <Grid>
-          <NumberField
+          <CapacityField
             label={formatLabel(ratingTemperaturesF.mild)}
-            isOptional
-            rule={quantityRules.capacity}
             {...bindField(editor, 'capacity47Btuh')}
           />
-          <NumberField
+          <CapacityField
             label={formatLabel(ratingTemperaturesF.cold)}
             help="A typical figure if empty"
-            isOptional
-            rule={quantityRules.capacity}
             defaultValue={
               capacity47Btuh && Math.round(estimateCapacity17Btuh(capacity47Btuh, compressor))
             }
             {...bindField(editor, 'capacity17Btuh')}
           />
-          <NumberField
+          <CapacityField
             label={formatLabel(ratingTemperaturesF.severe)}
             help="Optional"
-            isOptional
-            rule={quantityRules.capacity}
             {...bindField(editor, 'capacity5Btuh')}
           />
         </Grid>

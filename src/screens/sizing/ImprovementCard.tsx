@@ -19,9 +19,12 @@ import { useUnitSystem } from '../../store/AppContext';
 import { useProject, useProjectActions } from '../../store/OpenProjectContext';
 import type { OfferedImprovement } from '../../templates/improvements/evaluateImprovements';
 import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { ComparisonRow } from './ComparisonRow';
 
 const NO_BREAK_SPACE = '\u00a0';
+/** Larger text needs the width that the icon takes. */
+const MAX_ICON_FONT_SCALE = 1.3;
 
 const icons: Record<ImprovementKind, IconName> = {
   atticInsulation: 'home-roof',
@@ -43,6 +46,7 @@ export function ImprovementCard({
 }: ImprovementCardProps): ReactElement {
   const { kind, targetLabel, targets, target, loads } = improvement;
   const unitSystem = useUnitSystem();
+  const { fontScale } = useTheme();
   const { editProject } = useProjectActions();
   const choice = useProject((project) => project.sizing.improvements?.[kind]);
   const loadComparisons = compareLoads(surveyedLoads, loads, unitSystem);
@@ -57,7 +61,7 @@ export function ImprovementCard({
   return (
     <Card variant={choice?.isSelected ? 'selected' : 'outlined'} style={styles.card}>
       <Row gap="md">
-        <IconTile icon={icons[kind]} />
+        {fontScale <= MAX_ICON_FONT_SCALE && <IconTile icon={icons[kind]} />}
         <Column fills>
           <SwitchField
             label={improvementLabels[kind]}
