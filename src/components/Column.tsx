@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { spacing } from '../theme/metrics';
+import { gapStyles, type Gap } from './gapStyles';
 
 interface ColumnProps extends ViewProps {
-  gap?: keyof typeof spacing;
+  gap?: Gap;
   /** Takes the remaining space of its parent. */
   fills?: boolean;
 }
 
 export function Column({ gap, fills = false, style, ...viewProps }: ColumnProps): ReactElement {
-  return (
-    <View {...viewProps} style={[gap && { gap: spacing[gap] }, fills && { flex: 1 }, style]} />
-  );
+  return <View {...viewProps} style={[gap && gapStyles[gap], fills && { flex: 1 }, style]} />;
 }

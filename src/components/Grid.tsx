@@ -1,14 +1,14 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import type { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import type { Gap } from './gapStyles';
 import { Row } from './Row';
 
 interface GridProps extends PropsWithChildren {
   /** A child wraps to the next line below this width, which grows with the system text scale. */
   minItemWidth?: number;
-  gap?: keyof typeof spacing;
+  gap?: Gap;
 }
 
 /** Lays out fields, tiles or cards side by side in equal widths, and wraps them when narrow. */

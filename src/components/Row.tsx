@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { spacing } from '../theme/metrics';
+import { gapStyles, type Gap } from './gapStyles';
 
 interface RowProps extends ViewProps {
-  gap?: keyof typeof spacing;
+  gap?: Gap;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   wraps?: boolean;
@@ -23,7 +23,6 @@ export function Row({
     flexWrap: wraps ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
-    gap: spacing[gap],
   };
-  return <View {...viewProps} style={[rowStyle, style]} />;
+  return <View {...viewProps} style={[rowStyle, gapStyles[gap], style]} />;
 }

@@ -45,10 +45,11 @@ export function WorkspaceFrame({ state, dispatch, children }: WorkspaceFrameProp
     dispatch(CommonActions.reset({ index: stack.length - 1, routes: stack.map(toResetRoute) }));
   }
 
+  /** A section opened from the sidebar leaves the project; a screen opened from a page closes. */
   function goBack(): void {
-    const topRoute = routes.at(-1);
-    if (topRoute && !findRouteSection(topRoute)) dispatch(StackActions.pop());
-    else rootNavigation.goBack();
+    const isOnSidebarSection = routes.length <= 2 && routes.every(findRouteSection);
+    if (isOnSidebarSection) rootNavigation.goBack();
+    else dispatch(StackActions.pop());
   }
 
   const openSetup = (): void => dispatch(CommonActions.navigate('Setup', undefined, { pop: true }));
