@@ -5,7 +5,7 @@ import type { Equipment, MaintenanceEntry } from '../../src/domain/equipment';
 
 type SampleUnit = Omit<Equipment, 'photoFileNames' | 'createdAt' | 'updatedAt'>;
 
-const alderStreet = { site: '14 Alder Street' };
+const alderStreet = { projectId: 'sample-alder', site: '14 Alder Street' };
 
 /** Five units, dated from `now` so that one is always overdue and one due soon. */
 export function createSampleEquipment(now: Date): Equipment[] {
@@ -16,7 +16,7 @@ export function createSampleEquipment(now: Date): Equipment[] {
     return {
       id: 'annual-service',
       date: addCalendarMonths(nextDue, -12),
-      technician: 'Dana Ortiz',
+      technician: 'Luis Ortiz',
       work: `Annual service\n${description}`,
       nextDue,
     };
@@ -38,7 +38,7 @@ export function createSampleEquipment(now: Date): Equipment[] {
         {
           id: 'repair',
           date: addCalendarMonths(today, -30),
-          technician: 'Sam Whitfield',
+          technician: 'Sam Okafor',
           work: 'Repair\nReplaced run capacitor',
           parts: '45/5 µF capacitor',
         },

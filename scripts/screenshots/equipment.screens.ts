@@ -7,6 +7,7 @@ import {
   getInput,
   isSplitView,
   launchApp,
+  openProject,
   pressControl,
   test,
 } from '../../test/browser/support/preview';
@@ -44,7 +45,10 @@ async function addPhoto(page: Page) {
 }
 
 async function setPreviewFlag(page: Page, flag: string) {
-  await page.evaluate((text) => history.replaceState(null, '', `${location.search}&${text}`), flag);
+  await page.evaluate(
+    (text) => history.replaceState(null, '', `?${location.search.slice(1)}&${text}`),
+    flag,
+  );
 }
 
 test('list, detail and log', async ({ page }) => {
@@ -89,8 +93,11 @@ test('list, detail and log', async ({ page }) => {
 
 test('editor', async ({ page }) => {
   await launchApp(page, createSampleSeed());
-  await pressControl(page, 'Equipment');
-  await pressControl(page, 'Add');
+  await openProject(page, '14 Alder Street');
+  await pressControl(page, 'Project menu');
+  await pressControl(page, /^Linked equipment/);
+  await captureScreen(page, 'equipment-linked');
+  await pressControl(page, 'Add equipment');
   await captureScreen(page, 'equipment-editor-new');
   await pressControl(page, 'Heat pump');
   await pressControl(page, 'Scan barcode');

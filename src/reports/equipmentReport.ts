@@ -42,11 +42,11 @@ div.photo { line-height: 240px; text-align: center; color: ${colors.secondaryTex
 `;
 
 const logColumns: TableColumn[] = [
-  { label: maintenanceFieldLabels.date, widthPercent: 13 },
+  { label: maintenanceFieldLabels.date, widthPercent: 14 },
   { label: maintenanceFieldLabels.technician, widthPercent: 16 },
   { label: maintenanceFieldLabels.work },
-  { label: maintenanceFieldLabels.parts, widthPercent: 21 },
-  { label: maintenanceFieldLabels.nextDue, widthPercent: 14 },
+  { label: maintenanceFieldLabels.parts, widthPercent: 19 },
+  { label: maintenanceFieldLabels.nextDue, widthPercent: 15 },
 ];
 
 function renderNameplate(equipment: SharedEquipment): Html {

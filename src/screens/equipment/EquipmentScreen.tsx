@@ -2,7 +2,9 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { useIsTyping } from '../../components/keypad/useIsTyping';
@@ -130,6 +132,13 @@ export function EquipmentScreen({
         {detailId !== undefined && (
           <EquipmentDetail key={detailId} equipmentId={detailId} isPane onGone={clearSelection} />
         )}
+        {isSplit && detailId === undefined && (
+          <Card style={styles.emptyPane}>
+            <AppText color="secondaryText" align="center">
+              A unit’s nameplate, log and photos appear here.
+            </AppText>
+          </Card>
+        )}
       </Row>
       {!isTablet && !isTyping && (
         <Row style={[styles.thumbBar, { paddingHorizontal: gutter }]}>{actions}</Row>
@@ -144,6 +153,7 @@ export function EquipmentScreen({
 const styles = StyleSheet.create({
   panes: { flex: 1 },
   splitList: { width: SPLIT_LIST_WIDTH },
+  emptyPane: { flex: 1, justifyContent: 'center', marginBottom: spacing.lg },
   thumbBar: { paddingVertical: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });

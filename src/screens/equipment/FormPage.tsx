@@ -22,6 +22,8 @@ interface FormPageProps<Input extends FieldValues, Output> extends PropsWithChil
   title: string;
   subtitle?: string;
   form: UseFormReturn<Input, unknown, Output>;
+  /** By field name. The footer names the first invalid field, which may be out of view. */
+  fieldLabels: Record<string, string>;
   hasTwoColumns?: boolean;
   onSave: (values: Output) => Promise<void>;
   /** Offered in the header, with a confirmation. */
@@ -35,6 +37,7 @@ export function FormPage<Input extends FieldValues, Output>({
   title,
   subtitle,
   form,
+  fieldLabels,
   hasTwoColumns = false,
   onSave,
   deletion,
@@ -67,7 +70,9 @@ export function FormPage<Input extends FieldValues, Output>({
   }
 
   const submit = form.handleSubmit((values) => finishAfter(onSave(values), SAVE_FAILURE_MESSAGE));
-  const fieldMessage = Object.values(errors)[0]?.message?.toString();
+  const [fieldMessage] = Object.entries(errors).map(
+    ([name, error]) => `${fieldLabels[name]}: ${error?.message}`,
+  );
 
   return (
     <Column fills>

@@ -10,7 +10,14 @@ import {
   scanCode,
   startNewUnit,
 } from '../../support/equipmentActions';
-import { enterText, getInput, pressControl, resizeWindow } from '../../support/renderApp';
+import {
+  enterText,
+  getInput,
+  openProject,
+  pressControl,
+  renderApp,
+  resizeWindow,
+} from '../../support/renderApp';
 
 const SEARCH_LABEL = 'Search make, model or serial';
 const equipment = [createUnit(), createFurnace()];
@@ -196,5 +203,37 @@ describe('list and detail', () => {
     await pressControl('Delete unit');
     await pressControl('Delete');
     expect(await readStoredUnits(services)).toEqual([]);
+  });
+});
+
+describe('the linked equipment of a project', () => {
+  const project = createHouse();
+
+  async function renderLinkedEquipment() {
+    const units = [createUnit(), createFurnace({ projectId: project.id })];
+    await renderApp({ projects: [project], equipment: units, size: 'tablet' });
+    await openProject(project.name);
+    await pressControl('Project menu');
+    await pressControl(/^Linked equipment/);
+  }
+
+  it('holds only the units of that project', async () => {
+    await renderLinkedEquipment();
+    expect(getListedMakes()).toEqual(['Goodman']);
+  });
+
+  it('opens a unit over the project', async () => {
+    await renderLinkedEquipment();
+    await openUnit('Goodman');
+    expect(screen.getByText('0910554821')).toBeOnTheScreen();
+    await pressControl('Back');
+    expect(screen.getByLabelText('Project menu')).toBeOnTheScreen();
+  });
+
+  it('starts a new unit with the project and its site', async () => {
+    await renderLinkedEquipment();
+    await pressControl('Add equipment');
+    expect(screen.getByLabelText('Project: 14 Alder Street')).toBeOnTheScreen();
+    expect(getInput('Site')).toHaveDisplayValue('14 Alder Street, Columbus, OH');
   });
 });

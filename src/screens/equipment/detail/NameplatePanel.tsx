@@ -28,7 +28,7 @@ export function NameplatePanel({ unit }: { unit: Equipment }): ReactElement {
   return (
     <Card variant="panel" style={styles.panel}>
       <Column gap="xs" style={styles.name}>
-        <AppText variant="heading" color="onPanelSecondary" numberOfLines={2} maxScale={1.5}>
+        <AppText variant="heading" color="onPanelSecondary" numberOfLines={5} maxScale={1.5}>
           {joinDetails([equipmentTypeLabels[unit.type], unit.site])}
         </AppText>
         <AppText variant="keyFigure" role="heading" color="onPanel" selectable>
@@ -37,8 +37,8 @@ export function NameplatePanel({ unit }: { unit: Equipment }): ReactElement {
       </Column>
       {figures.length > 0 && (
         <Row wraps gap="lg" align="stretch" style={styles.figures}>
-          {figures.map(({ label, ...figure }) => (
-            <Column key={label} accessible gap="xs" style={styles.figure}>
+          {figures.map(({ label, ...figure }, index) => (
+            <Column key={label} accessible gap="xs" style={index > 0 && styles.divided}>
               <AppText variant="heading" color="onPanelSecondary" maxScale={1.3}>
                 {label}
               </AppText>
@@ -57,8 +57,14 @@ export function NameplatePanel({ unit }: { unit: Equipment }): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  panel: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 20 },
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xl,
+    paddingHorizontal: 20,
+  },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
-  figures: { flexShrink: 1 },
-  figure: { paddingLeft: spacing.lg, borderLeftWidth: 1, borderLeftColor: colors.panelDivider },
+  figures: { flexShrink: 1, rowGap: spacing.sm },
+  divided: { paddingLeft: spacing.lg, borderLeftWidth: 1, borderLeftColor: colors.panelDivider },
 }));

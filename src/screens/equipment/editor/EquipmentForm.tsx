@@ -7,6 +7,7 @@ import { Column } from '../../../components/Column';
 import { Grid } from '../../../components/Grid';
 import { Section } from '../../../components/Section';
 import { useStackNavigation } from '../../../components/useStackNavigation';
+import { equipmentFieldLabels } from '../../../domain/equipment';
 import {
   createEquipmentFormSchema,
   createEquipmentFormValues,
@@ -71,6 +72,7 @@ export function EquipmentForm({
     <FormPage
       title={title}
       form={form}
+      fieldLabels={equipmentFieldLabels}
       hasTwoColumns={isSplit}
       onSave={saveUnit}
       onFinished={isNew ? showNewUnit : undefined}

@@ -39,7 +39,6 @@ export function EquipmentCard({
   const lastService = unit.lastServiceDate
     ? `Serviced ${formatCalendarMonth(unit.lastServiceDate)}`
     : 'No service logged';
-  const details = joinDetails([unit.location, lastService]);
   const nextService = unit.nextDue ? createNextService(unit.nextDue, today) : undefined;
   const badge =
     nextService && nextService.state !== 'scheduled'
@@ -47,7 +46,7 @@ export function EquipmentCard({
       : undefined;
   return (
     <Touchable
-      label={`Open ${joinDetails([name, overline, details, badge?.label])}`}
+      label={`Open ${joinDetails([name, overline, unit.location, lastService, badge?.label])}`}
       aria-selected={isSelected}
       onPress={() => onOpen(unit.id)}
       style={styles.control}
@@ -56,7 +55,7 @@ export function EquipmentCard({
         {!isLargeText && <IconTile icon={equipmentTypeIcons[unit.type]} size={50} />}
         <Column fills style={styles.text}>
           <Row wraps={isLargeText} justify="space-between">
-            <AppText variant="secondary" numberOfLines={1} style={styles.overline}>
+            <AppText variant="secondary" numberOfLines={1} style={styles.truncated}>
               {overline}
             </AppText>
             {badge && <Badge {...badge} />}
@@ -64,9 +63,16 @@ export function EquipmentCard({
           <AppText variant="field" weight="heavy" color="title" numberOfLines={2}>
             {name}
           </AppText>
-          <AppText variant="secondary" numberOfLines={2}>
-            {details}
-          </AppText>
+          <Row style={[styles.details, isLargeText && styles.stackedDetails]}>
+            {unit.location !== '' && (
+              <AppText variant="secondary" numberOfLines={1} style={styles.truncated}>
+                {unit.location}
+              </AppText>
+            )}
+            <AppText variant="secondary">
+              {unit.location && !isLargeText ? ` · ${lastService}` : lastService}
+            </AppText>
+          </Row>
         </Column>
       </Card>
     </Touchable>
@@ -77,5 +83,7 @@ const styles = StyleSheet.create({
   control: { marginBottom: spacing.md },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
   text: { gap: 2 },
-  overline: { flexShrink: 1 },
+  truncated: { flexShrink: 1 },
+  details: { gap: 0 },
+  stackedDetails: { flexDirection: 'column', alignItems: 'stretch' },
 });

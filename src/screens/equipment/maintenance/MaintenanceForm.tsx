@@ -56,12 +56,13 @@ export function MaintenanceForm({ title, unit, entry, isNew }: MaintenanceFormPr
       title={title}
       subtitle={formatEquipmentName(unit)}
       form={form}
+      fieldLabels={maintenanceFieldLabels}
       onSave={saveEntry}
       deletion={isNew ? undefined : deletion}
     >
       <Section title="Visit">
         <Card>
-          <Grid minItemWidth={150}>
+          <Grid minItemWidth={200} gap="lg">
             <VisitDateField />
             <FormTextField
               name="technician"

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
 import { Icon } from '../../../components/Icon';
 import { useServices } from '../../../store/AppContext';
+import { spacing } from '../../../theme/metrics';
 
 interface StoredPhotoProps {
   fileName: string;
@@ -44,5 +45,5 @@ export function StoredPhoto({ fileName, isFullScreen = false }: StoredPhotoProps
 
 const styles = StyleSheet.create({
   image: { flex: 1 },
-  placeholder: { alignItems: 'center', justifyContent: 'center' },
+  placeholder: { alignItems: 'center', justifyContent: 'center', padding: spacing.sm },
 });
