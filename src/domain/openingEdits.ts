@@ -1,17 +1,13 @@
 import { removeFloatError } from '../units/rounding';
-import type { GlazingKind } from './glazingType';
+import type { EnvelopeType } from './envelopeType';
+import type { GlazingKind, GlazingType } from './glazingType';
 import type { Project } from './project';
 import { findRecord } from './records';
 import type { Opening } from './room';
 
 export type OpeningKind = GlazingKind | 'door';
 
-export interface OpeningType {
-  id: string;
-  name: string;
-  kind: OpeningKind;
-  isAssumed?: boolean;
-}
+export type OpeningType = GlazingType | (EnvelopeType & { kind: 'door' });
 
 export interface OpeningSize {
   widthFt: number;
@@ -25,7 +21,7 @@ export function listOpeningTypes(
   const doorTypes = project.envelopeTypes.filter((type) => type.category === 'door');
   return [
     ...project.glazingTypes,
-    ...doorTypes.map(({ id, name, isAssumed }) => ({ id, name, isAssumed, kind: 'door' as const })),
+    ...doorTypes.map((type) => ({ ...type, kind: 'door' as const })),
   ];
 }
 

@@ -14,8 +14,8 @@ import type { UnitSystem } from '../units/quantityKinds';
 import { ensureEnvelopeType, ensureWindowType, type EnsuredType } from './defaultTypes';
 
 const MAX_PRESET_COUNT = 7;
-/** Common sizes fill the list up to this length. */
-const MIN_PRESET_COUNT = 4;
+/** Common sizes are offered while the list is shorter than this. */
+const MIN_PRESET_COUNT = 6;
 
 /** An opening that one tap adds. A common size has no `typeId`, and takes the usual type. */
 export interface OpeningPreset extends Omit<Opening, 'id' | 'count' | 'typeId'> {

@@ -5,6 +5,8 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import { setOpeningType, type OpeningKind, type OpeningType } from '../../domain/openingEdits';
 import { findRecord } from '../../domain/records';
 import type { Opening } from '../../domain/room';
+import { useUnitSystem } from '../../store/AppContext';
+import { formatThermalFigures } from '../envelope/typeText';
 import { openingIcons } from './roomIcons';
 import { openingKindLabels } from './surfaceText';
 import { TypeField } from './TypeField';
@@ -18,6 +20,7 @@ interface OpeningTypeFieldProps {
 
 export function OpeningTypeField({ editor, types }: OpeningTypeFieldProps): ReactElement {
   const navigation = useStackNavigation();
+  const unitSystem = useUnitSystem();
 
   function openTypeEditor(typeId: string, kind: OpeningKind): void {
     if (kind === 'door') navigation.push('EnvelopeType', { typeId, isNew: true, category: kind });
@@ -26,12 +29,12 @@ export function OpeningTypeField({ editor, types }: OpeningTypeFieldProps): Reac
 
   return (
     <TypeField
-      choices={types.map(({ id, name, kind, isAssumed }) => ({
-        id,
-        name,
-        isAssumed,
-        detail: openingKindLabels[kind],
-        icon: openingIcons[kind],
+      choices={types.map((type) => ({
+        ...type,
+        detail: [openingKindLabels[type.kind], ...formatThermalFigures(type, unitSystem)].join(
+          ' · ',
+        ),
+        icon: openingIcons[type.kind],
       }))}
       value={editor.value.typeId}
       error={editor.errors?.typeId}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { findCity } from '../../catalog/cities';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PageFooter } from '../../components/PageFooter';
@@ -27,6 +28,7 @@ export function RoomsScreen(): ReactElement {
   const { isSplit } = useLayout();
   const rooms = useProject((project) => project.rooms);
   const mode = useProject((project) => project.mode);
+  const hasCity = useProject((project) => findCity(project.cityId) !== undefined);
   const [isReordering, setIsReordering] = useState(false);
   const addRoom = (): void => navigation.push('NewRoom', {});
 
@@ -36,6 +38,13 @@ export function RoomsScreen(): ReactElement {
       <WorkspacePage title="Rooms" hasSplitHeading={false}>
         <EmptyState drawing="room" {...{ title, message }}>
           <Button label={action} icon="plus" variant="primary" onPress={addRoom} />
+          {mode === 'block' && hasCity && (
+            <Button
+              label="Quick estimate"
+              icon="flash"
+              onPress={() => navigation.push('TypicalHouse')}
+            />
+          )}
         </EmptyState>
       </WorkspacePage>
     );

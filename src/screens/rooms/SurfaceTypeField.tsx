@@ -5,7 +5,9 @@ import { envelopeCategoryLabels } from '../../domain/envelopeLabels';
 import type { EnvelopeCategory, EnvelopeType } from '../../domain/envelopeType';
 import { findRecord } from '../../domain/records';
 import type { LayoutPart } from '../../domain/roomLayout';
+import { useUnitSystem } from '../../store/AppContext';
 import { useProject } from '../../store/OpenProjectContext';
+import { formatThermalFigures } from '../envelope/typeText';
 import { surfaceIcons } from './roomIcons';
 import { TypeField } from './TypeField';
 
@@ -30,16 +32,17 @@ export function SurfaceTypeField({
   onChange,
 }: SurfaceTypeFieldProps): ReactElement {
   const navigation = useStackNavigation();
+  const unitSystem = useUnitSystem();
   const types = useProject((project) => project.envelopeTypes);
   const categories = getCategories(layoutPart);
   const choices = categories.flatMap((category) =>
     types
       .filter((type) => type.category === category)
-      .map(({ id, name, isAssumed }) => ({
-        id,
-        name,
-        isAssumed,
-        detail: envelopeCategoryLabels[category],
+      .map((type) => ({
+        ...type,
+        detail: [envelopeCategoryLabels[category], ...formatThermalFigures(type, unitSystem)].join(
+          ' · ',
+        ),
         icon: surfaceIcons[category],
       })),
   );
