@@ -83,6 +83,7 @@ test('first room and surface', async ({ page }) => {
   await getInput(page, 'Length').fill('14');
   await getInput(page, 'Width').fill(`11'6"`);
   await captureScreen(page, 'rooms-new-drawn');
+  await pressControl(page, 'Hide keypad');
   await pressControl(page, 'Save');
   await captureScreen(page, 'rooms-editor-blank');
   await pressControl(page, 'Add surface');

@@ -16,8 +16,8 @@ async function setUpProject(user: CountedUser) {
   await user.typeText('Search cities', 'columbus oh');
   await user.tap(/^Columbus, OH, Columbus-Glenn/);
   await user.tap('Start from a typical house');
-  await user.typeNumber('Year built', '1978', { pressesNext: true });
-  await user.tap(/^2$/);
+  await user.typeNumber('Year built', '1978');
+  await user.tapChoice('Stories', '2');
   await user.tap('Heated basement');
   await user.tap('Attic');
   await user.tap('South');
@@ -131,7 +131,7 @@ async function surveyBasement(user: CountedUser) {
   await addOpenings('2′ 6″ × 1′ 6″ window');
   await tapSide('East');
   await tapSide('South');
-  await addWall('West', '2′ 6″ × 1′ 6″ window', 2);
+  await addWall('West', '2′ 6″ × 1′ 6″ window');
 }
 
 test('the explicit house has the size that the survey is budgeted for', () => {

@@ -8,7 +8,7 @@ import { useProjectActions } from '../../store/OpenProjectContext';
 export function AssumedSurfaceNotice({ path }: { path: SurfacePath }): ReactElement {
   const { editProject } = useProjectActions();
   return (
-    <Notice tone="warning" message="Assumed from the floor area. Confirm it or change it.">
+    <Notice tone="warning" message="This size is estimated, not measured.">
       <Chip
         label="Confirm"
         spokenLabel="Confirm this surface"

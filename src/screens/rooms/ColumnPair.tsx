@@ -12,10 +12,12 @@ interface ColumnPairProps {
   right: ReactNode;
   /** The group of the left column's fields. */
   fields?: FieldGroup;
+  /** A change scrolls the right column back to its top. */
+  rightKey?: number;
 }
 
 /** Two cards of the full height, which scroll separately. */
-export function ColumnPair({ left, right, fields }: ColumnPairProps): ReactElement {
+export function ColumnPair({ left, right, fields, rightKey }: ColumnPairProps): ReactElement {
   const { gutter, isSplit } = useLayout();
   return (
     <View style={[styles.pair, { marginLeft: isSplit ? spacing.lg : gutter, marginRight: gutter }]}>
@@ -25,7 +27,9 @@ export function ColumnPair({ left, right, fields }: ColumnPairProps): ReactEleme
         </ScrollPage>
       </Card>
       <Card style={styles.card}>
-        <ScrollPage contentStyle={styles.content}>{right}</ScrollPage>
+        <ScrollPage key={rightKey} contentStyle={styles.content}>
+          {right}
+        </ScrollPage>
       </Card>
     </View>
   );

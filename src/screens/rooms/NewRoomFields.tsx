@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { bindField, type Editor } from '../../components/fields/editor';
 import { NumberField } from '../../components/fields/NumberField';
@@ -12,27 +12,32 @@ import { RoomNameChips } from './RoomNameChips';
 interface NewRoomFieldsProps {
   editor: Editor<RoomDraft>;
   isByArea: boolean;
+  /** The name that came from a chip. */
+  pickedName: string | undefined;
+  hasNameField: boolean;
+  onPickName: (name: string) => void;
 }
 
 /** Picking a name moves on to the first measurement. */
-export function NewRoomFields({ editor, isByArea }: NewRoomFieldsProps): ReactElement {
-  const [pickedName, setPickedName] = useState(editor.value.name);
-
-  function pickName(name: string): void {
-    editor.edit((draft) => ({ ...draft, name }));
-    setPickedName(name);
-  }
-
+export function NewRoomFields({
+  editor,
+  isByArea,
+  pickedName,
+  hasNameField,
+  onPickName,
+}: NewRoomFieldsProps): ReactElement {
   // A field takes the focus when it mounts, and its key remounts it after each pick.
   const autoFocus = pickedName !== undefined;
   return (
     <>
-      <TextField
-        label="Room name"
-        placeholder="Pick or type a name"
-        suggestions={!editor.value.name && <RoomNameChips onPick={pickName} />}
-        {...bindField(editor, 'name')}
-      />
+      {hasNameField && (
+        <TextField
+          label="Room name"
+          placeholder="Pick or type a name"
+          suggestions={!editor.value.name && <RoomNameChips onPick={onPickName} />}
+          {...bindField(editor, 'name')}
+        />
+      )}
       <Grid minItemWidth={MIN_DIMENSION_FIELD_WIDTH} gap="sm">
         {isByArea ? (
           <NumberField

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { useDraftEditor } from '../../components/fields/useDraftEditor';
+import { useIsTyping } from '../../components/keypad/useIsTyping';
 import { PageFooter } from '../../components/PageFooter';
 import { Row } from '../../components/Row';
 import { ScrollPage } from '../../components/ScrollPage';
@@ -23,6 +24,7 @@ import {
   type RoomInput,
 } from '../../templates/newRoom';
 import { spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { WorkspacePage } from '../workspace/WorkspacePage';
 import { AboveBelowFields } from './AboveBelowFields';
 import { ColumnPair } from './ColumnPair';
@@ -37,6 +39,8 @@ export function NewRoomScreen({ route }: StaticScreenProps<{ name?: string }>): 
   const store = useOpenProjectStore();
   const { editProject } = useProjectActions();
   const hasTwoColumns = useHasTwoColumns();
+  const { isTablet } = useLayout();
+  const isTyping = useIsTyping();
   const isBlock = useProject((project) => project.mode === 'block');
   const [isByArea, setIsByArea] = useState(isBlock);
   const [saveError, setSaveError] = useState<string>();
@@ -47,7 +51,13 @@ export function NewRoomScreen({ route }: StaticScreenProps<{ name?: string }>): 
       name: isBlock ? WHOLE_HOUSE_ROOM_NAME : route.params.name,
     }),
   );
+  const [pickedName, setPickedName] = useState(editor.value.name);
   const guard = useUnsavedChangesGuard(editor.isDirty);
+
+  function pickName(name: string): void {
+    editor.edit((draft) => ({ ...draft, name }));
+    setPickedName(name);
+  }
 
   function save(exposedSide?: RoomSide): void {
     const input = editor.submit();
@@ -62,7 +72,15 @@ export function NewRoomScreen({ route }: StaticScreenProps<{ name?: string }>): 
     navigation.replace('Room', { roomId, selectedSide: exposedSide });
   }
 
-  const sizeFields = <NewRoomFields {...{ editor, isByArea }} />;
+  // On a phone the diagram fits above the keypad only without the name field and the buttons.
+  const isCompact = !isTablet && !isByArea && pickedName !== undefined;
+  const sizeFields = (
+    <NewRoomFields
+      {...{ editor, isByArea, pickedName }}
+      hasNameField={!isCompact}
+      onPickName={pickName}
+    />
+  );
   const preview = <NewRoomPreview {...{ editor, isByArea }} onPressSide={save} />;
   const options = (
     <>
@@ -86,7 +104,7 @@ export function NewRoomScreen({ route }: StaticScreenProps<{ name?: string }>): 
 
   return (
     <WorkspacePage
-      title={isBlock ? WHOLE_HOUSE_ROOM_NAME : 'New room'}
+      title={isCompact ? pickedName : 'New room'}
       hasSplitHeading={false}
       canUndo={false}
     >
@@ -108,10 +126,12 @@ export function NewRoomScreen({ route }: StaticScreenProps<{ name?: string }>): 
           {options}
         </ScrollPage>
       )}
-      <PageFooter error={saveError}>
-        <Button label="Cancel" onPress={navigation.goBack} />
-        <Button label="Save" variant="primary" onPress={() => save()} />
-      </PageFooter>
+      {!(isCompact && isTyping) && (
+        <PageFooter error={saveError}>
+          <Button label="Cancel" onPress={navigation.goBack} />
+          <Button label="Save" variant="primary" onPress={() => save()} />
+        </PageFooter>
+      )}
       {guard.dialog}
     </WorkspacePage>
   );

@@ -39,6 +39,7 @@ export function RoomEditor({ room, initialSide }: RoomEditorProps): ReactElement
   const editor = useRoomEditor(room);
   const isRoomByRoom = useProject((project) => project.mode === 'room');
   const [renameCount, setRenameCount] = useState(0);
+  const [sideTapCount, setSideTapCount] = useState(0);
   const [selection, setSelection] = useState<SurfaceSelection | undefined>(
     initialSide && { key: initialSide, isFromDiagram: true },
   );
@@ -47,10 +48,15 @@ export function RoomEditor({ room, initialSide }: RoomEditorProps): ReactElement
   const isCardUnderDiagram = !hasTwoColumns && selection?.isFromDiagram === true;
   const startRenaming = (): void => setRenameCount(renameCount + 1);
 
+  function selectSide(side: RoomSide): void {
+    setSelection({ key: side, isFromDiagram: true });
+    setSideTapCount(sideTapCount + 1);
+  }
+
   const roomFields = (
     <>
       {isSplit && <RoomTitle room={room} onRename={startRenaming} />}
-      {(renameCount > 0 || !room.layout) && (
+      {(renameCount > 0 || (!room.layout && !isSplit)) && (
         // The key remounts the field, so that each Rename focuses it.
         <TextField
           key={renameCount}
@@ -63,7 +69,7 @@ export function RoomEditor({ room, initialSide }: RoomEditorProps): ReactElement
         <DrawnRoomFields
           room={room}
           selectedSide={isRoomSide(selectedPart) ? selectedPart : undefined}
-          onSelectSide={(side) => setSelection({ key: side, isFromDiagram: true })}
+          onSelectSide={selectSide}
           sideCard={
             isCardUnderDiagram &&
             selectedSurface && (
@@ -95,6 +101,7 @@ export function RoomEditor({ room, initialSide }: RoomEditorProps): ReactElement
       {hasTwoColumns ? (
         <ColumnPair
           left={roomFields}
+          rightKey={sideTapCount}
           right={
             <>
               {surfaceList}

@@ -5,10 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
+import { IconButton } from '../../components/IconButton';
+import { useStackNavigation } from '../../components/useStackNavigation';
 import { findRecord } from '../../domain/records';
 import type { Room } from '../../domain/room';
 import { useUnitSystem } from '../../store/AppContext';
-import { spacing } from '../../theme/metrics';
+import { useProject } from '../../store/OpenProjectContext';
+import { radii, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import { getUnitLabel } from '../../units/conversions';
 import { formatNumber } from '../../units/formatQuantity';
@@ -18,6 +22,9 @@ import { useRoomsTable } from './useRoomsTable';
 
 /** The room's loads and airflow, as the Rooms tab of Results shows them. */
 export function RoomFooter({ room }: { room: Room }): ReactElement {
+  const navigation = useStackNavigation();
+  const { colors } = useTheme();
+  const isRoomByRoom = useProject((project) => project.mode === 'room');
   const insets = useSafeAreaInsets();
   const unitSystem = useUnitSystem();
   const { gutter, isSplit } = useLayout();
@@ -46,7 +53,7 @@ export function RoomFooter({ room }: { room: Room }): ReactElement {
             aria-label={`Room ${label.toLowerCase()}: ${row ? `${number} ${unit}` : 'none yet'}`}
             style={isWide ? styles.inline : styles.stacked}
           >
-            <AppText variant="secondary" maxScale={1.2}>
+            <AppText variant="secondary" maxScale={isWide ? 1.2 : 1}>
               {isWide ? label : `${label}, ${unit}`}
             </AppText>
             {isWide ? (
@@ -59,6 +66,15 @@ export function RoomFooter({ room }: { room: Room }): ReactElement {
           </View>
         );
       })}
+      {isRoomByRoom && !isSplit && (
+        <IconButton
+          icon="plus"
+          label="Add room"
+          color="onAction"
+          onPress={() => navigation.replace('NewRoom', {})}
+          style={[styles.addButton, { backgroundColor: colors.action }]}
+        />
+      )}
     </Card>
   );
 }
@@ -78,6 +94,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  addButton: { marginRight: 6, borderRadius: radii.inset },
   name: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   stacked: { flex: 1, alignItems: 'center' },

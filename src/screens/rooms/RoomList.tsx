@@ -16,6 +16,7 @@ import { createStylesHook } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import { formatCount } from '../../units/formatCount';
 import { formatQuantity } from '../../units/formatQuantity';
+import { LoadLegend } from './LoadLegend';
 import { ReorderRow } from './ReorderRow';
 import { RoomListRow } from './RoomListRow';
 import { useRoomsTable } from './useRoomsTable';
@@ -59,18 +60,7 @@ export function RoomList({ rooms, isBlock, isReordering }: RoomListProps): React
       )}
       <Row wraps justify="space-between">
         <AppText variant="heading">{`${formatCount(rooms.length, 'room')} · ${totalArea}`}</AppText>
-        {table && !isTablet && !isReordering && (
-          <AppText variant="caption" color="secondaryText">
-            <AppText variant="caption" color="heatingText">
-              Heating
-            </AppText>
-            {' / '}
-            <AppText variant="caption" color="coolingText">
-              cooling
-            </AppText>
-            {`, ${table.totals.unit}`}
-          </AppText>
-        )}
+        {table && !isTablet && !isReordering && <LoadLegend />}
       </Row>
     </Column>
   );

@@ -36,7 +36,7 @@ export function SelectedSurfaceCard({ room, surface }: SelectedSurfaceCardProps)
       <SurfaceRow roomId={room.id} surface={surface} isEditLink onPress={openForm} />
       {isSide && <SideExposureControl {...{ room, side }} />}
       {takesOpenings ? (
-        <OpeningChips {...{ path, surface }} />
+        <OpeningChips key={surface.envelopeTypeId} {...{ path, surface }} />
       ) : (
         <Row>
           <Chip label="Type and details" icon="pencil" onPress={openForm} />

@@ -10,6 +10,7 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import type { Room, Surface } from '../../domain/room';
 import { useServices } from '../../store/AppContext';
 import { spacing } from '../../theme/metrics';
+import { LoadLegend } from './LoadLegend';
 import { SelectedSurfaceCard } from './SelectedSurfaceCard';
 import { SurfaceRow } from './SurfaceRow';
 import { getSurfaceKey, type SurfaceSelection } from './surfaceSelection';
@@ -36,9 +37,12 @@ export function SurfaceList({ room, expandedSurface, onSelect }: SurfaceListProp
   return (
     <Column>
       <Row wraps justify="space-between" style={styles.header}>
-        <AppText variant="heading" role="heading">
-          Surfaces
-        </AppText>
+        <Column>
+          <AppText variant="heading" role="heading">
+            Surfaces
+          </AppText>
+          {room.surfaces.length > 0 && <LoadLegend />}
+        </Column>
         <Chip label="Add surface" icon="plus" onPress={addSurface} />
       </Row>
       {room.surfaces.length === 0 && (

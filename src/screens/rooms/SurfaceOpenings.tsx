@@ -16,7 +16,7 @@ export function SurfaceOpenings({ path, surface }: SurfaceOpeningsProps): ReactE
   return (
     <Section title="Openings">
       <Card>
-        <OpeningChips {...{ path, surface }} />
+        <OpeningChips key={surface.envelopeTypeId} {...{ path, surface }} />
         <OpeningRows {...{ path, surface }} />
       </Card>
     </Section>

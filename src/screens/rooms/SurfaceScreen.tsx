@@ -2,7 +2,9 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Grid } from '../../components/Grid';
 import { Section } from '../../components/Section';
 import type { EnvelopeType } from '../../domain/envelopeType';
 import { findRecord } from '../../domain/records';
@@ -22,6 +24,8 @@ import { SurfaceOpenings } from './SurfaceOpenings';
 import { SurfaceSizeFields } from './SurfaceSizeFields';
 import { describeOpeningLoss, getSurfaceName } from './surfaceText';
 import { SurfaceTypeField } from './SurfaceTypeField';
+
+const MIN_COLUMN_WIDTH = 280;
 
 export function SurfaceScreen({
   route,
@@ -75,8 +79,12 @@ export function SurfaceScreen({
           <GeneratedSizeCard surface={stored} />
         ) : (
           <Card>
-            {room && <SurfaceSizeFields {...{ editor, room, type }} />}
-            <OrientationFields editor={editor} />
+            <Grid minItemWidth={MIN_COLUMN_WIDTH} gap="xl">
+              <Column gap="md">{room && <SurfaceSizeFields {...{ editor, room, type }} />}</Column>
+              <Column gap="sm">
+                <OrientationFields editor={editor} />
+              </Column>
+            </Grid>
           </Card>
         )}
       </Section>

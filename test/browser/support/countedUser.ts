@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getInput, pressControl } from './preview';
+import { expect, getInput, pressControl } from './preview';
 
 const keyNames: Record<string, string> = { '′': 'Feet', '″': 'Inches', '×': 'Times' };
 
@@ -24,6 +24,15 @@ export function createCountedUser(page: Page) {
       await pressControl(page, label);
     },
 
+    /** For a choice whose label is also that of a key. */
+    async tapChoice(group: string, label: string) {
+      actionCount += 1;
+      await page
+        .getByRole('radiogroup', { name: group })
+        .getByLabel(label, { exact: true })
+        .click();
+    },
+
     async typeText(label: string, text: string) {
       actionCount += 1;
       await (await focusInput(label)).pressSequentially(text);
@@ -32,12 +41,12 @@ export function createCountedUser(page: Page) {
     /** Types on the app's own keypad. */
     async typeNumber(label: string, text: string, { pressesNext = false } = {}) {
       actionCount += 1;
-      await focusInput(label);
+      const input = await focusInput(label);
       const keypad = page.getByRole('toolbar', { name: 'Keypad' });
       const keys = [...text].map((character) => keyNames[character] ?? character);
-      for (const key of pressesNext ? [...keys, 'Next'] : keys) {
-        await keypad.getByLabel(key, { exact: true }).click();
-      }
+      for (const key of keys) await keypad.getByLabel(key, { exact: true }).click();
+      await expect.poll(async () => (await input.inputValue()).replaceAll(' ', '')).toBe(text);
+      if (pressesNext) await keypad.getByLabel('Next', { exact: true }).click();
     },
   };
 }

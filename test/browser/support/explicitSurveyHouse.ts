@@ -99,7 +99,7 @@ const roomRows: Record<string, RoomRow> = {
       ['basementWall', 'N', 208, [['window', 2.5, 1.5, 2]], belowGrade],
       ['basementWall', 'E', 192, [], belowGrade],
       ['basementWall', 'S', 208, [], belowGrade],
-      ['basementWall', 'W', 192, [['window', 2.5, 1.5, 2]], belowGrade],
+      ['basementWall', 'W', 192, [['window', 2.5, 1.5, 1]], belowGrade],
       ['basementFloor', 'horizontal', 624],
     ],
   },
