@@ -1,10 +1,8 @@
-import { MAX_NAME_LENGTH } from './commonSchemas';
+import { createCopyName } from './copyName';
 import type { ExternalShade, GlazingType, GlazingTypeDraft, InternalShade } from './glazingType';
 import type { Project } from './project';
 import { removeRecord, upsertRecord } from './records';
 import type { Room } from './room';
-
-const COPY_SUFFIX = ' (copy)';
 
 /** Maps a type id to the rooms whose surfaces or openings use it. An unused type has no entry. */
 export function groupRoomsByTypeId(rooms: readonly Room[]): Map<string, Room[]> {
@@ -58,8 +56,7 @@ export function copyType<T extends { id: string; name: string; isAssumed?: boole
   type: T,
   id: string,
 ): T {
-  const name = type.name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
-  return { ...confirmType(type), id, name };
+  return { ...confirmType(type), id, name: createCopyName(type.name) };
 }
 
 /** Without a shade, its color goes too. */

@@ -14,15 +14,7 @@ import {
 } from '../fixtures/houses/publishedHouses';
 import { calculateValidProject } from '../support/calculateValidProject';
 import { enterHouse } from './support/enterHouse';
-import {
-  expect,
-  getControl,
-  isSplitView,
-  launchApp,
-  openProject,
-  openSection,
-  test,
-} from './support/preview';
+import { expect, getControl, launchApp, openProject, openSection, test } from './support/preview';
 
 const ENTRY_TIMEOUT_MS = 900_000;
 
@@ -102,9 +94,7 @@ test('the Vatilo house gives the totals of calculateLoads after a reload', async
   await expectTotals(page, totals);
 });
 
-test.describe('on a tablet', () => {
-  test.beforeEach(({ page }) => test.skip(!isSplitView(page), 'The phone has the same forms'));
-
+test.describe('with every input', { tag: '@tabletOnly' }, () => {
   test('the Bell house meets the published totals and room heating', async ({ page }) => {
     const { project, publishedBtuh } = bell;
     const { loads } = calculateValidProject(project);

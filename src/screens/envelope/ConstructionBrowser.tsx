@@ -53,7 +53,7 @@ export function ConstructionBrowser({
   const listRef = useRef<FlashListRef<Construction>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [matches]);
 
-  const advice = `Try fewer words, such as “${exampleQueries[category]}”.`;
+  const advice = `Try a few words, such as “${exampleQueries[category]}”.`;
   return (
     <>
       <SearchField label="Search constructions" value={typedQuery} onChange={setTypedQuery} />

@@ -1,19 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { IconName } from '../../components/Icon';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { envelopeCategoryLabels } from '../../domain/envelopeLabels';
-import { envelopeCategories, type EnvelopeCategory } from '../../domain/envelopeType';
+import { envelopeCategories } from '../../domain/envelopeType';
 import { useProject } from '../../store/OpenProjectContext';
+import { surfaceIcons } from '../rooms/roomIcons';
 import { TypeListPage } from './TypeListPage';
-
-const categoryIcons: Record<EnvelopeCategory, IconName> = {
-  wall: 'wall',
-  roof: 'home-roof',
-  ceiling: 'home-roof',
-  floor: 'floor-plan',
-  door: 'door',
-};
 
 export function EnvelopeTypesScreen(): ReactElement {
   const navigation = useStackNavigation();
@@ -23,7 +15,7 @@ export function EnvelopeTypesScreen(): ReactElement {
       subject="Envelope"
       groups={envelopeCategories.map((category) => ({
         title: `${envelopeCategoryLabels[category]}s`,
-        icon: categoryIcons[category],
+        icon: surfaceIcons[category],
         types: types.filter((type) => type.category === category),
       }))}
       emptyState={{

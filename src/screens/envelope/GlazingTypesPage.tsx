@@ -4,9 +4,8 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import { glazingKindLabels } from '../../domain/glazingLabels';
 import type { GlazingKind } from '../../domain/glazingType';
 import { useProject } from '../../store/OpenProjectContext';
+import { openingIcons } from '../rooms/roomIcons';
 import { TypeListPage } from './TypeListPage';
-
-const kindIcons = { window: 'window-closed-variant', skylight: 'white-balance-sunny' } as const;
 
 const emptyMessages: Record<GlazingKind, string> = {
   window: 'Describe each window or glass door once, with its shading, then use it in any room.',
@@ -21,7 +20,7 @@ export function GlazingTypesPage({ kind }: { kind: GlazingKind }): ReactElement 
   return (
     <TypeListPage
       subject={subject}
-      groups={[{ title: `${subject}s`, icon: kindIcons[kind], types }]}
+      groups={[{ title: `${subject}s`, icon: openingIcons[kind], types }]}
       emptyState={{ drawing: kind, message: emptyMessages[kind] }}
       openEditor={(parameters) => navigation.navigate('GlazingType', { ...parameters, kind })}
     />

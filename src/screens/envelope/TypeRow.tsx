@@ -67,7 +67,7 @@ export function TypeRow({
               {isTablet ? `${description} · ${usage}` : description}
             </AppText>
             {!isTablet && (
-              <AppText variant="secondary" numberOfLines={1}>
+              <AppText variant="secondary" numberOfLines={2}>
                 {usage}
               </AppText>
             )}

@@ -23,7 +23,7 @@ export function DuctEstimateFields({ editor }: { editor: Editor<Ducts> }): React
   const layouts = listDuctLayouts(space);
   return (
     <>
-      <Grid minItemWidth={170}>
+      <Grid minItemWidth={185}>
         {layouts.length > 0 && (
           <SelectField
             label="Duct layout"

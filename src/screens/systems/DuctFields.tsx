@@ -30,7 +30,7 @@ import { useInputMethod } from './useInputMethod';
 const methodLabels: Record<DuctMethod, string> = {
   none: 'None or inside',
   location: 'By location',
-  percent: 'Percentage',
+  percent: 'Percent',
 };
 
 const methodHelp: Partial<Record<DuctMethod, string>> = {

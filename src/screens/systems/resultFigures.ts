@@ -1,12 +1,7 @@
 import type { LoadResult } from '../../calculation/calculateLoads';
-import { loadKinds, type LoadKind } from '../../domain/loadComponents';
+import { loadKinds } from '../../domain/loadComponents';
+import { figureColumns } from '../../reports/figureColumns';
 import type { ResultFigure } from './ResultStrip';
-
-const loadLabels: Record<LoadKind, string> = {
-  heating: 'Heating',
-  sensible: 'Sensible',
-  latent: 'Latent',
-};
 
 export function getLeakageFigures({ infiltration }: LoadResult): ResultFigure[] {
   const seasons = [
@@ -25,13 +20,13 @@ export function getLeakageFigures({ infiltration }: LoadResult): ResultFigure[] 
 export function getDuctFigures({ ductLosses }: LoadResult): ResultFigure[] {
   return loadKinds.map((load) => {
     const { value, kind } = ductLosses[load];
-    return { label: loadLabels[load], load, value, kind };
+    return { label: figureColumns[load].shortLabel, load, value, kind };
   });
 }
 
 export function getVentilationFigures({ components }: LoadResult): ResultFigure[] {
   return loadKinds.map((load) => ({
-    label: loadLabels[load],
+    label: figureColumns[load].shortLabel,
     load,
     value: components[load].ventilation,
     kind: 'heatFlow',
@@ -40,7 +35,7 @@ export function getVentilationFigures({ components }: LoadResult): ResultFigure[
 
 export function getInternalFigures({ components }: LoadResult): ResultFigure[] {
   return (['sensible', 'latent'] as const).map((load) => ({
-    label: loadLabels[load],
+    label: figureColumns[load].shortLabel,
     load,
     value: components[load].internal,
     kind: 'heatFlow',

@@ -25,7 +25,7 @@ async function enterAirLeakage(page: Page, inputs: SystemInputs) {
 async function enterDucts(page: Page, { ducts, ductLossPct, ductHeatingPct }: SystemInputs) {
   if (!ducts && ductLossPct === 0) return pressControl(page, 'None or inside');
   if (!ducts) {
-    await pressControl(page, 'Percentage');
+    await pressControl(page, 'Percent');
     return enterValues(page, { 'Duct loss': ductLossPct });
   }
   const { space, layout } = ductLocationParts[ducts.location];

@@ -78,7 +78,7 @@ describe('air leakage', () => {
 describe('ducts', () => {
   it('offers 15% for a loss of 0.15', async () => {
     const loadProject = await openSystems();
-    await pressControl('Percentage');
+    await pressControl('Percent');
     await enterText('Duct loss', '0.15');
     await pressControl('Use 15%');
 
