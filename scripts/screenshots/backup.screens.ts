@@ -1,0 +1,71 @@
+import { createSampleEquipment } from '../../dev/samples/sampleEquipment';
+import { downloadFile, pickFile } from '../../test/browser/support/archiveFiles';
+import { enterText, launchApp, pressControl, test } from '../../test/browser/support/preview';
+import { createHouse } from '../../test/support/createHouse';
+import { captureScreen, scrollToText } from './captureScreen';
+
+const house = { ...createHouse(), id: 'sample-alder' };
+const cottage = {
+  ...createHouse(3),
+  name: 'Lakeview cottage with the detached garage apartment and boathouse, phase two',
+};
+const company = { name: 'Sample Heating & Air', lines: [] };
+
+test('settings and credits', async ({ page }) => {
+  await launchApp(page, { company });
+  await pressControl(page, 'Settings');
+  await captureScreen(page, 'settings');
+  await pressControl(page, 'SI');
+  await enterText(page, 'Supply-air difference', '90');
+  await captureScreen(page, 'settings-invalid');
+  await scrollToText(page, 'Your data');
+  await captureScreen(page, 'settings-end');
+  await pressControl(page, 'Data credits');
+  await captureScreen(page, 'settings-credits');
+});
+
+test('backup and restore', async ({ browser, page }) => {
+  const sender = await (await browser.newContext()).newPage();
+  await launchApp(sender, {
+    projects: [house, cottage, { ...createHouse(5), name: 'Mesa Drive', cityId: '000001' }],
+    equipment: createSampleEquipment(new Date())
+      .slice(2)
+      .map((unit) => ({ ...unit, projectId: undefined, photoFileNames: [`${unit.id}.jpg`] })),
+    settings: { supplyDeltaF: 18 },
+  });
+  await pressControl(sender, 'Settings');
+  await pressControl(sender, /^Back up,/);
+  await captureScreen(sender, 'backup-sheet');
+  const backup = await downloadFile(sender, 'Share');
+  await captureScreen(sender, 'backup-confirm-share');
+  await sender.context().close();
+
+  const projects = [
+    { ...house, client: 'Lee', updatedAt: '2026-02-10T15:00:00.000Z' },
+    { ...cottage, client: 'Lee', updatedAt: '2025-12-01T09:00:00.000Z' },
+  ];
+  await launchApp(page, { projects, company });
+  await pressControl(page, 'Settings');
+  await pickFile(page, /^Restore,/, { ...backup, buffer: backup.buffer.subarray(0, 500) });
+  await captureScreen(page, 'backup-refused');
+  await pickFile(page, 'Choose another file', backup);
+  await captureScreen(page, 'backup-review');
+  await scrollToText(page, '2 items differ');
+  await captureScreen(page, 'backup-conflicts');
+  await pressControl(page, 'Replace all');
+  await pressControl(page, 'Restore');
+  await captureScreen(page, 'backup-confirm-replace');
+  await page.evaluate(() => history.replaceState(null, '', `${location.search}&fail=write`));
+  await pressControl(page, 'Replace');
+  await captureScreen(page, 'backup-import-failed');
+  await page.evaluate(() => history.replaceState(null, '', location.search.replace('fail', '')));
+  await pressControl(page, 'Retry');
+  await captureScreen(page, 'backup-imported');
+});
+
+for (const failure of ['newer', 'open']) {
+  test(`startup failure: ${failure}`, async ({ page }) => {
+    await launchApp(page, undefined, [`fail=${failure}`]);
+    await captureScreen(page, `recovery-${failure}`);
+  });
+}
