@@ -1,6 +1,12 @@
 import { createSampleEquipment } from '../../dev/samples/sampleEquipment';
 import { downloadFile, pickFile } from '../../test/browser/support/archiveFiles';
-import { enterText, launchApp, pressControl, test } from '../../test/browser/support/preview';
+import {
+  enterText,
+  getControl,
+  launchApp,
+  pressControl,
+  test,
+} from '../../test/browser/support/preview';
 import { createHouse } from '../../test/support/createHouse';
 import { captureScreen, scrollToText } from './captureScreen';
 
@@ -55,11 +61,17 @@ test('backup and restore', async ({ browser, page }) => {
   await pressControl(page, 'Replace all');
   await pressControl(page, 'Restore');
   await captureScreen(page, 'backup-confirm-replace');
-  await page.evaluate(() => history.replaceState(null, '', `${location.search}&fail=write`));
+  await page.evaluate(() =>
+    history.replaceState(null, '', `?${location.search.slice(1)}&fail=write`),
+  );
   await pressControl(page, 'Replace');
+  await getControl(page, 'Retry').waitFor();
   await captureScreen(page, 'backup-import-failed');
-  await page.evaluate(() => history.replaceState(null, '', location.search.replace('fail', '')));
+  await page.evaluate(() =>
+    history.replaceState(null, '', location.search.replace('&fail=write', '')),
+  );
   await pressControl(page, 'Retry');
+  await getControl(page, 'Done').waitFor();
   await captureScreen(page, 'backup-imported');
 });
 

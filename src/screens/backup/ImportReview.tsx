@@ -37,6 +37,14 @@ function resolveAll(
   return Object.fromEntries(conflicts.map(({ key }) => [key, resolution]));
 }
 
+/** Stays beside the main action, because the conflicts themselves may be scrolled out of view. */
+function describeChoices(conflictCount: number, replacedCount: number): string {
+  const copyText = formatCount(conflictCount - replacedCount, 'copy', 'copies');
+  if (replacedCount === 0) return `Keeps yours and adds ${copyText} of what differs`;
+  const replacedText = `Replaces ${formatCount(replacedCount, 'item')} on this device`;
+  return replacedCount === conflictCount ? replacedText : `${replacedText} and adds ${copyText}`;
+}
+
 /** What the file holds, and the choices to make. No default overwrites the user's own data. */
 export function ImportReview({ preview, onConfirm }: ImportReviewProps): ReactElement {
   const navigation = useStackNavigation();
@@ -136,6 +144,11 @@ export function ImportReview({ preview, onConfirm }: ImportReviewProps): ReactEl
           </>
         )}
       />
+      {conflicts.length > 0 && (
+        <AppText variant="secondary" align="center" maxScale={1.3} style={styles.choiceSummary}>
+          {describeChoices(conflicts.length, replacedRecords.length)}
+        </AppText>
+      )}
       <PageFooter>
         <Button label="Cancel" onPress={navigation.goBack} />
         <Button
@@ -158,5 +171,6 @@ export function ImportReview({ preview, onConfirm }: ImportReviewProps): ReactEl
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.md },
+  choiceSummary: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
   listHeading: { marginTop: spacing.xl },
 });

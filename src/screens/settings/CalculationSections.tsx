@@ -32,7 +32,7 @@ export function CalculationSections(): ReactElement {
           />
           <NumberField
             label="Supply-air difference"
-            help="How much colder the supply air is than the room. A smaller difference needs more airflow."
+            help="How much colder the supply air is than the room, in cooling. A smaller difference needs more airflow."
             rule={quantityRules.supplyDelta}
             value={settings.supplyDeltaF}
             onChange={(supplyDeltaF: number) => updateSettings({ supplyDeltaF })}

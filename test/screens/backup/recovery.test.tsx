@@ -5,7 +5,6 @@ import { AppState } from 'react-native';
 import { createPopulatedDevice, house } from '../../support/backupFlows';
 import { readJsonEntry } from '../../support/archiveHarness';
 import {
-  advanceTime,
   closeAppAndOpenStorage,
   enterText,
   getInput,
@@ -124,10 +123,11 @@ test('one unreadable project does not hide the others', async () => {
     `UPDATE projects SET otherFields = 'not JSON' WHERE id = 'damaged'`,
   );
   await renderApp({ services });
-  await advanceTime(1000);
 
-  expect(screen.getByText('This project can’t be read')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Open 14 Alder Street.*heating [\d,]+ Btuh/)).toBeOnTheScreen();
+  expect(await screen.findByText('This project can’t be read')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^Open 14 Alder Street.*heating [\d,]+ Btuh/),
+  ).toBeOnTheScreen();
 });
 
 describe('an edit whose write fails', () => {
