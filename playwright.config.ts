@@ -8,6 +8,11 @@ export default defineConfig(previewConfig, {
   testMatch: '*.spec.ts',
   projects: [
     { name: 'tablet', use: { viewport: windowSizes.tablet } },
-    { name: 'phone', use: { viewport: windowSizes.phone }, testIgnore: 'reportPdf.spec.ts' },
+    {
+      name: 'phone',
+      use: { viewport: windowSizes.phone },
+      testIgnore: 'reportPdf.spec.ts',
+      grepInvert: /@tabletOnly/,
+    },
   ],
 });

@@ -76,7 +76,7 @@ const useStyles = createStylesHook((colors) => ({
     minWidth: 48,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.inset,
     borderWidth: 1,
     borderColor: 'transparent',
