@@ -31,17 +31,6 @@ export function normalizeSerial(serial: string): string {
   return serial.toUpperCase().replace(/[^A-Z0-9]/g, '');
 }
 
-/** Finds the unit recorded with `serial`, other than `excludedId`. A blank serial matches none. */
-export function findBySerial<Unit extends { id: string; serial: string }>(
-  units: readonly Unit[],
-  serial: string,
-  excludedId?: string,
-): Unit | undefined {
-  const key = normalizeSerial(serial);
-  if (key === '') return undefined;
-  return units.find((unit) => unit.id !== excludedId && normalizeSerial(unit.serial) === key);
-}
-
 /** Cameras often omit the symbology prefix. AI 01 with a correct check digit then identifies GS1. */
 function startsWithGtin(payload: string): boolean {
   const gtin = /^01(\d{14})/.exec(payload)?.[1];

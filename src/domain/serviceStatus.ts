@@ -55,11 +55,6 @@ export function getServiceStatus(
   };
 }
 
-/** True for an overdue or due-soon unit. */
-export function isServiceDue({ nextService }: ServiceStatus): boolean {
-  return nextService !== undefined && nextService.state !== 'scheduled';
-}
-
 /** The short label of a list card: `Overdue`, `Due today`, `Due in 3 weeks`. */
 export function formatDueBadge(nextService: NextService): string {
   return nextService.state === 'overdue' ? dueStateLabels.overdue : describeDueDate(nextService);

@@ -81,7 +81,6 @@ describe('queries', () => {
         projectId: 'project',
         serial: 'AB-1234',
         site: 'Oak St',
-        photoFileNames: ['first.jpg', 'second.jpg'],
         maintenanceEntries: [
           createEntry('2026-09-01', 'Dana', '2027-03-01'),
           createEntry('2026-01-01', 'Lee', '2026-07-01'),
@@ -125,13 +124,12 @@ describe('queries', () => {
     expect(await equipment.count(filter)).toBe(expectedIds.length);
   });
 
-  test('a summary has the dates of the most recent entry, the project and the first photo', async () => {
+  test('a summary has the dates of the most recent entry and the project', async () => {
     expect(await equipment.listByProject('project')).toMatchObject([
       {
         lastServiceDate: '2026-09-01',
         nextDue: '2027-03-01',
         projectName: 'Miller',
-        firstPhotoFileName: 'first.jpg',
       },
     ]);
   });

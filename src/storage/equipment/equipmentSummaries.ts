@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, storedFileNameSchema } from '../../domain/commonSchemas';
+import { calendarDateSchema } from '../../domain/commonSchemas';
 import { equipmentTypes } from '../../domain/equipment';
 import { normalizeSerial } from '../../domain/serialNumber';
 import type { SqlDatabase } from '../../services/SqlDatabase';
@@ -27,7 +27,6 @@ const equipmentSummarySchema = z.object({
   capacity: z.string(),
   site: optionalTextSchema,
   location: z.string(),
-  firstPhotoFileName: storedFileNameSchema.optional().catch(undefined),
   lastServiceDate: optionalDateSchema,
   /** That of the most recent maintenance entry. */
   nextDue: optionalDateSchema,
@@ -71,9 +70,7 @@ export async function listEquipmentSummaries(
   const rows = await database.query(
     `SELECT id, projectId, type, make, model, serial, capacity, site, location,
        lastServiceDate, nextDue,
-       (SELECT name FROM projects WHERE projects.id = projectId) AS projectName,
-       (SELECT fileName FROM equipmentPhotos WHERE equipmentId = id AND sortOrder = 0)
-         AS firstPhotoFileName
+       (SELECT name FROM projects WHERE projects.id = projectId) AS projectName
      FROM equipment ${where.sql} ORDER BY ${order} LIMIT ? OFFSET ?`,
     [...where.parameters, limit, offset],
   );

@@ -37,7 +37,7 @@ describe('the list', () => {
     );
   });
 
-  it('reads only the first page of a long list', async () => {
+  it('renders only the start of a long list', async () => {
     const units = Array.from({ length: 100 }, (_, index) => createUnit({ id: `unit-${index}` }));
     await renderEquipmentTab({ equipment: units });
     expect(getListedMakes().length).toBeGreaterThan(0);

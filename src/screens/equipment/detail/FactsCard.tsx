@@ -11,7 +11,8 @@ import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { splitCapacity } from './splitCapacity';
 
-const MIN_FACT_WIDTH = 130;
+/** Two facts fit across a phone, and four beside the buttons of the split view. */
+const minFactWidths = { alone: 130, besideButtons: 100 };
 
 interface FactsCardProps extends PropsWithChildren {
   unit: Equipment;
@@ -21,6 +22,7 @@ interface FactsCardProps extends PropsWithChildren {
 /** The fields that `NameplatePanel` does not show in full. Its children are buttons. */
 export function FactsCard({ unit, projectName, children }: FactsCardProps): ReactElement {
   const { fontScale } = useTheme();
+  const minFactWidth = fontScale * (children ? minFactWidths.besideButtons : minFactWidths.alone);
   const { installDate } = unit;
   const facts = [
     [equipmentFieldLabels.serial, unit.serial || 'Not recorded'],
@@ -39,11 +41,7 @@ export function FactsCard({ unit, projectName, children }: FactsCardProps): Reac
         {facts
           .filter(([, value]) => value)
           .map(([label, value]) => (
-            <Column
-              key={label}
-              accessible
-              style={[styles.fact, { minWidth: MIN_FACT_WIDTH * fontScale }]}
-            >
+            <Column key={label} accessible style={[styles.fact, { minWidth: minFactWidth }]}>
               <AppText variant="secondary">{label}</AppText>
               <AppText variant="rowTitle" selectable>
                 {value}
