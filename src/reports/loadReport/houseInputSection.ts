@@ -68,7 +68,7 @@ function listDuctFacts(ducts: Ducts, createFact: CreateFact): OptionalFact[] {
 }
 
 function listInputFacts(result: CalculatedProject, unitSystem: UnitSystem): Fact[] {
-  const { project } = result;
+  const { project, loads } = result;
   const createFact: CreateFact = (label, value, kind) => ({
     label,
     value: value === undefined ? undefined : formatQuantity(value, kind, unitSystem),
@@ -105,6 +105,8 @@ function listInputFacts(result: CalculatedProject, unitSystem: UnitSystem): Fact
     ...selectEntered([
       createFact('Blower heat', project.blowerHeatBtuh, 'heatFlow'),
       { label: 'Glass peak', value: project.includeAedExcursion ? 'Included' : 'Not included' },
+      createFact('Glass gain, sunniest hour', loads.glassCurve.peakBtuh, 'heatFlow'),
+      createFact('Glass gain, daily average', loads.glassCurve.meanBtuh, 'heatFlow'),
     ]),
   ];
 }
