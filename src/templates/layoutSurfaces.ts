@@ -1,6 +1,8 @@
+import { getSurfaceDefaults } from '../catalog/typeFactories';
 import type { CreateId } from '../domain/commonSchemas';
 import type { Project } from '../domain/project';
-import type { AdjacentSpace, Room, Surface } from '../domain/room';
+import { findRecord } from '../domain/records';
+import type { Room, Surface } from '../domain/room';
 import { replaceSurfaces, saveRoom } from '../domain/roomEdits';
 import {
   getExposedLengthFt,
@@ -41,13 +43,6 @@ export const rolesBelow: Partial<Record<SpaceBelow, EnvelopeRole>> = {
   sealedCrawlspace: 'floorOverSealedCrawlspace',
   garage: 'floorOverGarage',
   outdoors: 'floorOverOutdoors',
-};
-
-const adjacentSpacesByRole: Partial<Record<EnvelopeRole, AdjacentSpace>> = {
-  garageWall: 'garage',
-  floorOverGarage: 'garage',
-  floorOverVentedCrawlspace: 'ventedCrawlspace',
-  floorOverSealedCrawlspace: 'sealedCrawlspace',
 };
 
 export function isDrawnRoom(room: Room | undefined): room is DrawnRoom {
@@ -124,12 +119,13 @@ export function saveDrawnRoom(
     }
     const ensured = ensureEnvelopeType(typedProject, role, createId);
     typedProject = ensured.project;
+    const type = findRecord(typedProject.envelopeTypes, ensured.typeId);
     generatedSurfaces.push({
       ...measurePart(room, part),
       id: surface?.id ?? createId(),
       layoutPart: part,
       envelopeTypeId: ensured.typeId,
-      adjacentSpace: adjacentSpacesByRole[role],
+      adjacentSpace: type && getSurfaceDefaults(type).adjacentSpace,
       depthBelowGradeFt: role === 'basementWall' ? getBasementDepthFt(room) : undefined,
       isRadiantFloor: surface?.isRadiantFloor,
       openings: surface?.openings ?? [],

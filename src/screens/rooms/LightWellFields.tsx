@@ -8,6 +8,21 @@ import { Grid } from '../../components/Grid';
 import { quantityRules } from '../../domain/quantityRules';
 import type { Opening } from '../../domain/room';
 
+const parts = [
+  {
+    name: 'Curb',
+    areaField: 'curbAreaFt2',
+    uFactorField: 'curbUFactor',
+    help: 'The sides of the frame above the roof, for one skylight.',
+  },
+  {
+    name: 'Shaft',
+    areaField: 'shaftAreaFt2',
+    uFactorField: 'shaftUFactor',
+    help: 'The walls of the light well in the attic, for one skylight.',
+  },
+] as const;
+
 /** The curb and the shaft of one skylight. */
 export function LightWellFields({ editor }: { editor: Editor<Partial<Opening>> }): ReactElement {
   const { curbAreaFt2, curbUFactor, shaftAreaFt2, shaftUFactor } = editor.value;
@@ -15,38 +30,24 @@ export function LightWellFields({ editor }: { editor: Editor<Partial<Opening>> }
   return (
     <Card>
       <Disclosure subject="skylight curb and shaft" isInitiallyOpen={hasDetail}>
-        <Grid>
-          <NumberField
-            label="Curb area"
-            help="The sides of the frame above the roof, for one skylight."
-            isOptional
-            rule={quantityRules.areaOrZero}
-            {...bindField(editor, 'curbAreaFt2')}
-          />
-          <NumberField
-            label="Curb U-factor"
-            help="The curb counts only with both figures."
-            isOptional
-            rule={quantityRules.uFactorOrZero}
-            {...bindField(editor, 'curbUFactor')}
-          />
-        </Grid>
-        <Grid>
-          <NumberField
-            label="Shaft area"
-            help="The walls of the light well in the attic, for one skylight."
-            isOptional
-            rule={quantityRules.areaOrZero}
-            {...bindField(editor, 'shaftAreaFt2')}
-          />
-          <NumberField
-            label="Shaft U-factor"
-            help="The shaft counts only with both figures."
-            isOptional
-            rule={quantityRules.uFactorOrZero}
-            {...bindField(editor, 'shaftUFactor')}
-          />
-        </Grid>
+        {parts.map(({ name, areaField, uFactorField, help }) => (
+          <Grid key={name}>
+            <NumberField
+              label={`${name} area`}
+              help={help}
+              isOptional
+              rule={quantityRules.areaOrZero}
+              {...bindField(editor, areaField)}
+            />
+            <NumberField
+              label={`${name} U-factor`}
+              help="It counts only with both figures."
+              isOptional
+              rule={quantityRules.uFactorOrZero}
+              {...bindField(editor, uFactorField)}
+            />
+          </Grid>
+        ))}
       </Disclosure>
     </Card>
   );

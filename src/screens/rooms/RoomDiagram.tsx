@@ -20,7 +20,7 @@ import { PlanDrawing } from './PlanDrawing';
 import { PlanSide } from './PlanSide';
 
 export const MIN_DIAGRAM_HEIGHT = 250;
-const MAX_DIAGRAM_HEIGHT = 460;
+const MAX_DIAGRAM_HEIGHT = 380;
 /** Applies until the first layout pass. */
 const INITIAL_SIZE = { width: 328, height: MIN_DIAGRAM_HEIGHT };
 

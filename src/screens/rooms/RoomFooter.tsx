@@ -53,7 +53,12 @@ export function RoomFooter({ room }: { room: Room }): ReactElement {
             aria-label={`Room ${label.toLowerCase()}: ${row ? `${number} ${unit}` : 'none yet'}`}
             style={isWide ? styles.inline : styles.stacked}
           >
-            <AppText variant="secondary" maxScale={isWide ? 1.2 : 1}>
+            <AppText
+              variant={isWide ? 'secondary' : 'caption'}
+              weight="medium"
+              color="secondaryText"
+              maxScale={isWide ? 1.2 : 1}
+            >
               {isWide ? label : `${label}, ${unit}`}
             </AppText>
             {isWide ? (

@@ -33,7 +33,7 @@ export function SurfaceDetailFields({
   const isWall = type.category === 'wall';
   const isFloor = type.category === 'floor';
   const defaults = getSurfaceDefaults(type);
-  const asksForDepth = isWall && (defaults.asksForDepthBelowGrade || !isManual);
+  const asksForDepth = defaults.asksForDepthBelowGrade;
   const hasDetail = surface.isRadiantFloor || (!asksForDepth && !!surface.depthBelowGradeFt);
   if (!isManual && !isWall && !isFloor) return null;
 
@@ -76,11 +76,11 @@ export function SurfaceDetailFields({
           />
         )}
         {!isManual && radiantField}
-        {isManual && (isWall || isFloor) && (
+        {(isWall || (isManual && isFloor)) && (
           <Disclosure subject="surface" isInitiallyOpen={hasDetail}>
             {radiantField}
             {isWall && !asksForDepth && <DepthField editor={editor} />}
-            {isWall && (
+            {isWall && isManual && (
               <NumberField
                 label="Wall height"
                 help="For a wall partly below grade. Leave empty to use the ceiling height."
