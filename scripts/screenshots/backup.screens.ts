@@ -39,6 +39,10 @@ test('backup and restore', async ({ browser, page }) => {
       .map((unit) => ({ ...unit, projectId: undefined, photoFileNames: [`${unit.id}.jpg`] })),
     settings: { supplyDeltaF: 18 },
   });
+  await pressControl(sender, /^More actions for Lakeview/);
+  await pressControl(sender, /^Share project file/);
+  await captureScreen(sender, 'backup-project-file');
+  await pressControl(sender, 'Close');
   await pressControl(sender, 'Settings');
   await pressControl(sender, /^Back up,/);
   await captureScreen(sender, 'backup-sheet');

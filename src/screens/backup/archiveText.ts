@@ -20,9 +20,12 @@ export function getRecordName({ kind, name }: OmittedRecord): string {
   return name || `Unnamed ${kind}`;
 }
 
-/** Returns the first few names: "14 Alder Street, Lakeview cottage and 3 more". */
+/** Returns the first few names: “14 Alder Street”, “Mesa Drive” and 3 others. */
 export function formatRecordNames(records: readonly OmittedRecord[]): string {
-  const names = records.slice(0, MAX_LISTED_NAME_COUNT).map(getRecordName).join(', ');
+  const names = records
+    .slice(0, MAX_LISTED_NAME_COUNT)
+    .map((record) => `“${getRecordName(record)}”`)
+    .join(', ');
   const remainingCount = records.length - MAX_LISTED_NAME_COUNT;
   return remainingCount > 0 ? `${names} and ${formatCount(remainingCount, 'other')}` : names;
 }

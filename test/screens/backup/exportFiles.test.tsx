@@ -151,7 +151,7 @@ describe('a backup', () => {
     await startBackup(services);
 
     expect(
-      screen.getByText('Could not be read on this device: 14 Alder Street.'),
+      screen.getByText('Could not be read on this device: “14 Alder Street”.'),
     ).toBeOnTheScreen();
   });
 
