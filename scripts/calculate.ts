@@ -2,10 +2,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { calculateLoads, type SpaceLoads } from '../src/calculation/calculateLoads';
+import { sumComponents } from '../src/calculation/totals';
 import { physicalComponents, type LoadKind } from '../src/domain/loadComponents';
 import { parseHouseFile } from './houseFile';
 
-function formatSpace(id: string, { components, totals }: SpaceLoads): object {
+function formatSpace(id: string, { lineItems, totals }: SpaceLoads): object {
+  const components = sumComponents(lineItems);
   const formatLoad = (load: LoadKind): object => ({
     ...Object.fromEntries(physicalComponents.map((name) => [name, components[load][name]])),
     total: totals[`${load}Btuh`],

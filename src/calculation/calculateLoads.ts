@@ -26,7 +26,6 @@ import { addVentilationLoads } from './ventilation';
 export interface SpaceLoads {
   floorAreaFt2: number;
   lineItems: readonly LineItem[];
-  components: ComponentLoads;
   totals: LoadTotals;
   glassCurve: GlassCurve;
 }
@@ -37,6 +36,8 @@ export interface RoomLoads extends SpaceLoads {
 }
 
 export interface LoadResult extends SpaceLoads {
+  /** Of the whole house. `sumComponents` gives the same for the line items of a room. */
+  components: ComponentLoads;
   /** In the order of the input. They sum to the block. */
   rooms: readonly RoomLoads[];
   checksums: Checksums;
@@ -96,7 +97,6 @@ export function calculateLoads(input: LoadInput): LoadResult {
       name: ledger.room.name,
       floorAreaFt2: ledger.room.floorAreaFt2,
       lineItems: ledger.lineItems,
-      components: sumComponents(ledger.lineItems),
       totals: calculateTotals(ledger.sumsBtuh, input, basis),
       glassCurve: getRow(roomCurves, index),
     })),

@@ -5,6 +5,7 @@ import { addGlazingLoads } from './glazing';
 import type { RoomLedger } from './ledger';
 import type { LoadInput } from './loadInput';
 import { addDoorLoads, addSurfaceLoads, getExposedWallAreaFt2 } from './opaque';
+import { createSolarCache } from './solar';
 
 /** What the whole-house loads need to know about one room's envelope. */
 export interface RoomEnvelope {
@@ -20,6 +21,7 @@ export function addEnvelopeLoads(
 ): RoomEnvelope[] {
   const envelopeTypes = new Map(input.envelopeTypes.map((type) => [type.id, type]));
   const glazingTypes = new Map(input.glazingTypes.map((type) => [type.id, type]));
+  const getSolarMultipliers = createSolarCache(input.city.lat);
 
   function getEnvelopeType(typeId: string): EnvelopeType {
     const type = envelopeTypes.get(typeId);
@@ -39,7 +41,7 @@ export function addEnvelopeLoads(
         const glazing = glazingTypes.get(opening.typeId);
         if (glazing) {
           hourlyGains.push(
-            addGlazingLoads(ledger, surface, opening, glazing, basis, input.city.lat),
+            addGlazingLoads(ledger, surface, opening, glazing, basis, getSolarMultipliers),
           );
         } else {
           addDoorLoads(ledger, surface, opening, getEnvelopeType(opening.typeId), basis);

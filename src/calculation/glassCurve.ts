@@ -1,4 +1,3 @@
-import { getRow } from '../catalog/getRow';
 import { getLoadTables } from '../catalog/loadTables';
 import { sumValues } from '../units/rounding';
 import { allocateLoad, type RoomLedger } from './ledger';
@@ -23,9 +22,11 @@ export interface GlassCurve {
 /** Sums series of hourly gains into one curve. */
 export function createGlassCurve(hourlyGains: readonly (readonly number[])[]): GlassCurve {
   const { hours } = getLoadTables();
-  const hourlyBtuh = hours.map((_, index) =>
-    hourlyGains.reduce((sum, gains) => sum + getRow(gains, index), 0),
-  );
+  const hourlyBtuh = hours.map((_, index) => {
+    let sumBtuh = 0;
+    for (const gains of hourlyGains) sumBtuh += gains[index] ?? 0;
+    return sumBtuh;
+  });
   const meanBtuh = sumValues(hourlyBtuh) / hours.length;
   const peakBtuh = Math.max(...hourlyBtuh);
   const limitBtuh = PEAK_TO_MEAN_LIMIT * Math.max(0, meanBtuh);

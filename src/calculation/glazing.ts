@@ -5,7 +5,7 @@ import { addLineItem, type RoomLedger } from './ledger';
 import { createFactor, type LineItemSource } from './lineItem';
 import type { OpeningInput, SurfaceInput } from './loadInput';
 import { facesOutdoors } from './opaque';
-import { calculateSolarMultipliers } from './solar';
+import type { GetSolarMultipliers } from './solar';
 
 /** Sun on a skylight's curb, and the attic around its shaft, add this to the summer difference. */
 const LIGHT_WELL_EXCESS_F = 15;
@@ -43,7 +43,7 @@ export function addGlazingLoads(
   opening: OpeningInput,
   type: GlazingType,
   basis: DesignBasis,
-  lat: number,
+  getSolarMultipliers: GetSolarMultipliers,
 ): number[] {
   const isSkylight = type.kind === 'skylight';
   const source: LineItemSource = {
@@ -56,7 +56,7 @@ export function addGlazingLoads(
   const areaFt2 = opening.areaFt2 * opening.count;
   const orientation = isSkylight ? 'horizontal' : surface.orientation;
   const solar = facesOutdoors(surface)
-    ? calculateSolarMultipliers(type, orientation, lat, opening.heightFt)
+    ? getSolarMultipliers(type, orientation, opening.heightFt)
     : undefined;
   addLineItem(ledger, source, 'sensible', 'solar', [
     createFactor('heatFlowPerArea', solar?.average ?? 0),

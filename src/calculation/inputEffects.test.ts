@@ -5,6 +5,7 @@ import {
   type CheckHouseChanges,
 } from '../../test/support/createCheckHouse';
 import { systemInputsSchema, type Ducts } from '../domain/systemInputs';
+import { sumComponents } from './totals';
 
 /** How heating, sensible and latent move: `+` rises, `-` falls and `=` stays. */
 type Directions = `${'+' | '-' | '='}${'+' | '-' | '='}${'+' | '-' | '='}`;
@@ -155,5 +156,7 @@ test('a room’s own appliances move that gain to it', () => {
   const [den] = createCheckHouse().rooms;
   const kitchen = { ...den!, id: 'kitchen', surfaces: [], applianceBtuh: 1000 };
   const { rooms } = calculateCheckHouse({ project: { people: 0, rooms: [den!, kitchen] } });
-  expect(rooms.map((room) => Math.round(room.components.sensible.internal))).toEqual([200, 1000]);
+  expect(rooms.map((room) => Math.round(sumComponents(room.lineItems).sensible.internal))).toEqual([
+    200, 1000,
+  ]);
 });

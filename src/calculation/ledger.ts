@@ -31,7 +31,9 @@ export function createLedger(room: RoomInput): RoomLedger {
 }
 
 function multiplyFactors(factors: readonly Factor[]): number {
-  return factors.reduce((product, factor) => product * factor.value, 1);
+  let product = 1;
+  for (const factor of factors) product *= factor.value;
+  return product;
 }
 
 /** The only way that heat enters a result, so every Btuh has its arithmetic on record. */

@@ -8,6 +8,7 @@ import { getCltdGroup } from '../catalog/cltdAssignment';
 import { loadKinds } from '../domain/loadComponents';
 import { findProjectViolation } from '../domain/projectValidation';
 import { sumValues } from '../units/rounding';
+import { sumComponents } from './totals';
 
 const {
   bell,
@@ -61,7 +62,7 @@ describe.each([
         rooms.map(
           (room) =>
             room.totals.heatingBtuh -
-            sumValues(excluded.map((name) => room.components.heating[name])),
+            sumValues(excluded.map((name) => sumComponents(room.lineItems).heating[name])),
         ),
       );
       expect(rooms).toHaveLength(roomIds.length);

@@ -6,6 +6,7 @@ import {
 import type { LoadComponent, LoadKind } from '../domain/loadComponents';
 import type { Room } from '../domain/room';
 import type { LoadResult } from './calculateLoads';
+import { sumComponents } from './totals';
 
 /** 150 ft² with a west wall and window. */
 const outerRoom = createCheckHouse().rooms[0]!;
@@ -24,7 +25,7 @@ function calculateRooms(rooms: Room[], changes: CheckHouseChanges = {}): LoadRes
 function getRoomShares(loads: LoadResult, load: LoadKind, component: LoadComponent): number[] {
   const blockBtuh = loads.components[load][component];
   return loads.rooms.map((room) =>
-    Number((room.components[load][component] / blockBtuh).toFixed(6)),
+    Number((sumComponents(room.lineItems)[load][component] / blockBtuh).toFixed(6)),
   );
 }
 

@@ -133,3 +133,33 @@ export function calculateSolarMultipliers(
     ),
   };
 }
+
+export type GetSolarMultipliers = (
+  type: GlazingType,
+  orientation: Orientation,
+  openingHeightFt?: number,
+) => SolarMultipliers;
+
+interface SolarCacheEntry extends SolarMultipliers {
+  type: GlazingType;
+  orientation: Orientation;
+  heightFt: number | undefined;
+}
+
+/** Most windows of a house share a type and a direction, and so their multipliers. */
+export function createSolarCache(lat: number): GetSolarMultipliers {
+  const entries: SolarCacheEntry[] = [];
+  return (type, orientation, openingHeightFt) => {
+    // The height of the glass matters only under an overhang.
+    const heightFt = type.overhangDepthFt ? openingHeightFt : undefined;
+    const cached = entries.find(
+      (entry) =>
+        entry.type === type && entry.orientation === orientation && entry.heightFt === heightFt,
+    );
+    if (cached) return cached;
+    const { average, hourly } = calculateSolarMultipliers(type, orientation, lat, heightFt);
+    const entry = { type, orientation, heightFt, average, hourly };
+    entries.push(entry);
+    return entry;
+  };
+}

@@ -32,7 +32,7 @@ export function ConfirmDialog({
   title,
   message,
   actions = [],
-  dismissLabel = actions.length > 0 ? 'Cancel' : 'OK',
+  dismissLabel,
   onDismiss,
   children,
 }: ConfirmDialogProps): ReactElement {
@@ -61,7 +61,11 @@ export function ConfirmDialog({
             </Column>
           </ScrollView>
           <Row wraps style={actions.length > 1 && styles.stackedButtons}>
-            <Button label={dismissLabel} onPress={onDismiss} style={styles.button} />
+            <Button
+              label={dismissLabel ?? (actions.length > 0 ? 'Cancel' : 'OK')}
+              onPress={onDismiss}
+              style={styles.button}
+            />
             {actions.map((action) => (
               <Button
                 key={action.label}

@@ -11,7 +11,9 @@ export function roundToDecimals(value: number, decimalCount: number): number {
 }
 
 export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
+  let sum = 0;
+  for (const value of values) sum += value;
+  return sum;
 }
 
 /**

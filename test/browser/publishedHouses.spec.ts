@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { calculateLoads } from '../../src/calculation/calculateLoads';
-import type { LoadTotals } from '../../src/calculation/totals';
+import { sumComponents, type LoadTotals } from '../../src/calculation/totals';
 import { findCity } from '../../src/catalog/cities';
 import { loadKinds } from '../../src/domain/loadComponents';
 import type { Project } from '../../src/domain/project';
@@ -117,7 +117,8 @@ test.describe('with every input', { tag: '@tabletOnly' }, () => {
       const figure = getControl(page, new RegExp(`^${room.name}, heating: `));
       const shownBtuh = parseBtuh(await figure.getAttribute('aria-label'));
       // Published room loads exclude ventilation.
-      const differenceBtuh = shownBtuh - room.components.heating.ventilation - heating!.total!;
+      const differenceBtuh =
+        shownBtuh - sumComponents(room.lineItems).heating.ventilation - heating!.total!;
       expect(Math.abs(differenceBtuh), room.name).toBeLessThanOrEqual(
         getRoomToleranceBtuh(heating!.total!),
       );

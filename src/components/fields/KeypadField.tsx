@@ -25,6 +25,10 @@ export interface KeypadFieldProps extends FieldLabelProps {
   renderBox?: (box: ReactElement) => ReactElement;
 }
 
+function renderBoxAlone(box: ReactElement): ReactElement {
+  return box;
+}
+
 /** A text input that opens the app's keypad. A hardware keyboard and paste work as usual. */
 export function KeypadField({
   label,
@@ -35,7 +39,7 @@ export function KeypadField({
   typed,
   reading,
   suggestions,
-  renderBox = (box) => box,
+  renderBox = renderBoxAlone,
   ...inputOptions
 }: KeypadFieldProps): ReactElement {
   const fieldId = useId();
