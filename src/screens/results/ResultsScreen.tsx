@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { createChoices } from '../../components/choices';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useStackNavigation } from '../../components/useStackNavigation';
 import { useLiveResult } from '../../store/OpenProjectContext';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
@@ -24,16 +23,11 @@ const tabChoices = createChoices(tabs, {
 });
 
 export function ResultsScreen(): ReactElement {
-  const navigation = useStackNavigation();
   const result = useLiveResult();
   const { gutter } = useLayout();
   const [tab, setTab] = useState<(typeof tabs)[number]>('summary');
   return (
-    <WorkspacePage
-      title="Results"
-      hasSplitHeading={false}
-      actions={<ExportButton isCompact onCompleteDraft={() => navigation.navigate('Draft')} />}
-    >
+    <WorkspacePage title="Results" hasSplitHeading={false} actions={<ExportButton isCompact />}>
       {result.status === 'calculated' ? (
         <>
           <SegmentedControl

@@ -37,7 +37,7 @@ export function SectionList(): ReactElement {
         </RowGroup>
       </ScrollPage>
       <PageFooter>
-        <ExportButton onCompleteDraft={() => navigation.navigate('Draft')} />
+        <ExportButton />
       </PageFooter>
     </WorkspacePage>
   );

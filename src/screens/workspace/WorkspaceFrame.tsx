@@ -14,6 +14,7 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import { useProject } from '../../store/OpenProjectContext';
 import { useLayout } from '../../theme/useLayout';
 import { ExportButton } from '../export/ExportButton';
+import { ExportSheetHost } from '../export/ExportSheetHost';
 import { ProjectMenuButton } from '../projects/ProjectMenuButton';
 import { Sidebar } from './Sidebar';
 import { TotalsPanel } from './TotalsPanel';
@@ -56,29 +57,31 @@ export function WorkspaceFrame({ state, dispatch, children }: WorkspaceFrameProp
   const openDraft = (): void => dispatch(CommonActions.navigate('Draft', undefined, { pop: true }));
 
   return (
-    <Column fills>
-      {isSplit && (
-        <>
-          <ScreenHeader title={projectName} subtitle={siteSummary} onBack={goBack}>
-            <UndoButtons />
-            <ProjectMenuButton onOpenSetup={openSetup} />
-            <Button label="Setup" icon="tune" onPress={openSetup} />
-            <ExportButton onCompleteDraft={openDraft} />
-          </ScreenHeader>
-          <TotalsPanel onPressDraft={openDraft} />
-        </>
-      )}
-      <View style={styles.body}>
+    <ExportSheetHost onCompleteDraft={openDraft}>
+      <Column fills>
         {isSplit && (
-          <Sidebar
-            activeSection={findActiveSection(routes)}
-            activeRoomId={findActiveRoomId(routes)}
-            openRoute={openRoute}
-          />
+          <>
+            <ScreenHeader title={projectName} subtitle={siteSummary} onBack={goBack}>
+              <UndoButtons />
+              <ProjectMenuButton onOpenSetup={openSetup} />
+              <Button label="Setup" icon="tune" onPress={openSetup} />
+              <ExportButton />
+            </ScreenHeader>
+            <TotalsPanel onPressDraft={openDraft} />
+          </>
         )}
-        <Column fills>{children}</Column>
-      </View>
-    </Column>
+        <View style={styles.body}>
+          {isSplit && (
+            <Sidebar
+              activeSection={findActiveSection(routes)}
+              activeRoomId={findActiveRoomId(routes)}
+              openRoute={openRoute}
+            />
+          )}
+          <Column fills>{children}</Column>
+        </View>
+      </Column>
+    </ExportSheetHost>
   );
 }
 

@@ -4,7 +4,13 @@ import { View } from 'react-native';
 import type { Project } from '../../../src/domain/project';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { createHouse } from '../../support/createHouse';
-import { advanceTime, openProject, pressControl, renderApp } from '../../support/renderApp';
+import {
+  advanceTime,
+  openProject,
+  pressControl,
+  renderApp,
+  resizeWindow,
+} from '../../support/renderApp';
 
 async function openExportSheet(services = createFakeServices(), changes: Partial<Project> = {}) {
   await renderApp({ services, projects: [{ ...createHouse(1), ...changes }] });
@@ -100,6 +106,16 @@ describe('progress and cancelling', () => {
     expect(screen.getByLabelText('Email')).toBeDisabled();
     await finishPrinting();
     expect(screen.getByLabelText('Email')).toBeEnabled();
+  });
+
+  it('continues when a rotation changes the layout', async () => {
+    const services = await openExportSheet();
+    const finishPrinting = deferPrinting(services);
+    await pressControl('Share');
+    await resizeWindow('tablet');
+    await finishPrinting();
+
+    expect(services.sharer.sharedFiles).toHaveLength(1);
   });
 
   it('does not open the share sheet after the user closed the Export sheet', async () => {
