@@ -7,8 +7,8 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useAppStores, useShowToast } from '../../store/AppContext';
 import { useTaskRunner } from '../../store/useTaskRunner';
-import { ExportStatus } from './ExportStatus';
-import { HandOverButtons } from './HandOverButtons';
+import { ArchiveExportStatus } from './ArchiveExportStatus';
+import { DeliveryButtons } from './DeliveryButtons';
 import { useArchiveExport, type ExportedArchive } from './useArchiveExport';
 
 export function BackupSheet({ onDismiss }: { onDismiss: () => void }): ReactElement {
@@ -37,11 +37,11 @@ export function BackupSheet({ onDismiss }: { onDismiss: () => void }): ReactElem
       );
     }
     return (
-      <HandOverButtons
+      <DeliveryButtons
         title="Loadstead backup"
         getFile={() => backup.file}
-        onHandOver={(method) =>
-          method === 'share' ? setIsConfirmingShare(true) : recordBackup(backup)
+        onDelivered={(destination) =>
+          destination === 'share' ? setIsConfirmingShare(true) : recordBackup(backup)
         }
       />
     );
@@ -62,7 +62,7 @@ export function BackupSheet({ onDismiss }: { onDismiss: () => void }): ReactElem
         />
       ) : (
         <>
-          <ExportStatus task={task} />
+          <ArchiveExportStatus task={task} />
           <AppText variant="secondary">
             Keep the file somewhere other than this device, such as a cloud drive or the office
             computer.

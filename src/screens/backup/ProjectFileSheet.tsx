@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Sheet } from '../../components/Sheet';
 import { useShowToast } from '../../store/AppContext';
-import { ExportStatus } from './ExportStatus';
-import { HandOverButtons, type HandOverMethod } from './HandOverButtons';
+import type { Destination } from '../export/useFileDelivery';
+import { ArchiveExportStatus } from './ArchiveExportStatus';
+import { DeliveryButtons } from './DeliveryButtons';
 import { useArchiveExport, type NamedProject } from './useArchiveExport';
 
 interface ProjectFileSheetProps {
@@ -16,21 +17,21 @@ export function ProjectFileSheet({ project, onDismiss }: ProjectFileSheetProps):
   const showToast = useShowToast();
   const task = useArchiveExport(project);
 
-  function handleHandOver(method: HandOverMethod): void {
-    if (method === 'save') showToast({ message: 'Project file saved' });
+  function handleDelivery(destination: Destination): void {
+    if (destination === 'save') showToast({ message: 'Project file saved' });
     onDismiss();
   }
 
   const footer = task.status === 'done' && (
-    <HandOverButtons
+    <DeliveryButtons
       title={project.name}
       getFile={() => task.value.file}
-      onHandOver={handleHandOver}
+      onDelivered={handleDelivery}
     />
   );
   return (
     <Sheet title="Share project file" subtitle={project.name} onDismiss={onDismiss} footer={footer}>
-      <ExportStatus task={task} />
+      <ArchiveExportStatus task={task} />
       <AppText variant="secondary">
         On the other device, choose Open file on the Projects tab.
       </AppText>

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
 import { Column } from '../../components/Column';
 import { Notice } from '../../components/Notice';
-import type { ExportDestination, ExportState } from './useReportExport';
+import type { Destination, DeliveryState } from './useFileDelivery';
 
 const creationFailure = {
   title: 'The report could not be created',
   message: 'Your project is safe. Check that the device has free space.',
 };
 
-const deliveryFailures: Record<ExportDestination, typeof creationFailure> = {
+const deliveryFailures: Record<Destination, typeof creationFailure> = {
   email: {
     title: 'The mail app could not be opened',
     message: 'Your project is safe. You can also share or save the report.',
@@ -26,9 +26,9 @@ const deliveryFailures: Record<ExportDestination, typeof creationFailure> = {
 };
 
 interface ExportStatusProps {
-  state: ExportState;
+  state: DeliveryState;
   hasMailAccount: boolean;
-  onRetry: (destination: ExportDestination) => void;
+  onRetry: (destination: Destination) => void;
 }
 
 export function ExportStatus({ state, hasMailAccount, onRetry }: ExportStatusProps): ReactElement {
@@ -46,7 +46,7 @@ export function ExportStatus({ state, hasMailAccount, onRetry }: ExportStatusPro
           message={state.step === 'creating' ? 'Creating the report…' : 'The report is ready.'}
         />
       )}
-      {state.status === 'saved' && (
+      {state.status === 'delivered' && state.destination === 'save' && (
         <Notice tone="success" message="Saved to the folder you picked." />
       )}
       {state.status === 'failed' && (

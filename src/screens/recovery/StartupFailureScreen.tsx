@@ -12,7 +12,7 @@ import { exportDatabaseFiles } from '../../storage/archive/databaseArchive';
 import { NewerDatabaseError } from '../../storage/storageErrors';
 import { useServices } from '../../store/AppContext';
 import { spacing } from '../../theme/metrics';
-import { HandOverButtons } from '../backup/HandOverButtons';
+import { DeliveryButtons } from '../backup/DeliveryButtons';
 import { deleteExpiredExports, mimeTypes } from '../export/exportFiles';
 
 const newerDatabaseText = {
@@ -54,7 +54,7 @@ export function StartupFailureScreen({ error, onRetry }: StartupFailureScreenPro
               them.
             </AppText>
           </Column>
-          <HandOverButtons title="Loadstead database" getFile={createDatabaseZip} isSecondary />
+          <DeliveryButtons title="Loadstead database" getFile={createDatabaseZip} isSecondary />
         </Card>
       </FailureState>
     </SafeAreaView>

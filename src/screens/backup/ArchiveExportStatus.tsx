@@ -11,7 +11,11 @@ import type { ExportedArchive } from './useArchiveExport';
 import type { ArchiveTaskStatus } from './useArchiveTask';
 
 /** The progress of an export, then its failure, or what the file holds and lacks. */
-export function ExportStatus({ task }: { task: ArchiveTaskStatus<ExportedArchive> }): ReactElement {
+export function ArchiveExportStatus({
+  task,
+}: {
+  task: ArchiveTaskStatus<ExportedArchive>;
+}): ReactElement {
   if (task.status === 'running') {
     return <ProgressMeter label="Preparing the file" fraction={task.fraction} />;
   }
