@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
 import { useStackNavigation } from '../../components/useStackNavigation';
+import fontLicense from '../../../assets/data/font-license.json';
 import {
   dataCredits,
   getWeatherLicenseParagraphs,
@@ -31,6 +32,14 @@ const creditGroups = [
   { heading: 'Type and icons', credits: designCredits },
 ];
 
+/** The licenses whose full text must ship with the app. */
+function listLicenses(): { title: string; paragraphs: string[] }[] {
+  return [
+    { title: 'Weather data license', paragraphs: getWeatherLicenseParagraphs() },
+    { title: 'Inter license', paragraphs: fontLicense.paragraphs },
+  ];
+}
+
 export function CreditsScreen(): ReactElement {
   const navigation = useStackNavigation();
   return (
@@ -46,15 +55,17 @@ export function CreditsScreen(): ReactElement {
             </RowGroup>
           </Section>
         ))}
-        <Section title="Weather data license">
-          <Card>
-            {getWeatherLicenseParagraphs().map((paragraph) => (
-              <AppText key={paragraph} variant="secondary">
-                {paragraph}
-              </AppText>
-            ))}
-          </Card>
-        </Section>
+        {listLicenses().map(({ title, paragraphs }) => (
+          <Section key={title} title={title}>
+            <Card>
+              {paragraphs.map((paragraph) => (
+                <AppText key={paragraph} variant="secondary">
+                  {paragraph}
+                </AppText>
+              ))}
+            </Card>
+          </Section>
+        ))}
       </ScrollPage>
     </Column>
   );
