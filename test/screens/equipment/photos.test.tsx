@@ -177,6 +177,12 @@ describe('the PDF', () => {
     expect(await sharePdf(services)).toContain('Photo missing');
   });
 
+  it('marks a photo that cannot be decoded', async () => {
+    const services = await renderUnitWithPhoto();
+    services.imagePicker.faults.failMatching(/createDataUri/);
+    expect(await sharePdf(services)).toContain('Photo missing');
+  });
+
   it('omits the photos while library access is denied', async () => {
     const services = await renderUnitWithPhoto();
     services.permissions.photos = 'denied';

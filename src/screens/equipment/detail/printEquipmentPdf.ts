@@ -12,19 +12,32 @@ import { loadDocumentContext } from '../../export/loadDocumentContext';
 /** More than 300 dpi at half the width of a page. */
 const printedPhotoOptions: ImageOptions = { maxSidePx: 1200, format: 'jpeg' };
 
+/** Resolves to undefined for a file that is missing or cannot be decoded. */
+async function loadPhotoDataUri(
+  { fileStore, imagePicker, errorReporter }: Services,
+  fileName: string,
+): Promise<string | undefined> {
+  if (!(await fileStore.hasFile('images', fileName))) return undefined;
+  try {
+    return await imagePicker.createDataUri(
+      fileStore.getUri('images', fileName),
+      printedPhotoOptions,
+    );
+  } catch (error) {
+    errorReporter.captureException(error);
+    return undefined;
+  }
+}
+
 /** Photos that the app hides, because library access is denied, stay out of the PDF too. */
 async function loadPhotoDataUris(
-  { fileStore, imagePicker }: Services,
+  services: Services,
   fileNames: readonly string[],
 ): Promise<(string | undefined)[]> {
-  if ((await imagePicker.getLibraryPermission()) === 'denied') return [];
+  if ((await services.imagePicker.getLibraryPermission()) === 'denied') return [];
   const dataUris = [];
   // One at a time, because a decoded photo takes more than 10 MB.
-  for (const fileName of fileNames) {
-    const uri = fileStore.getUri('images', fileName);
-    const hasFile = await fileStore.hasFile('images', fileName);
-    dataUris.push(hasFile ? await imagePicker.createDataUri(uri, printedPhotoOptions) : undefined);
-  }
+  for (const fileName of fileNames) dataUris.push(await loadPhotoDataUri(services, fileName));
   return dataUris;
 }
 
