@@ -1,6 +1,6 @@
 import type { DocumentPicker } from '../../src/services/DocumentPicker';
 import type { ImageOptions, ImagePicker } from '../../src/services/ImagePicker';
-import type { BrowserFiles } from './browserFiles';
+import { getPathFromUri, type BrowserFiles } from './browserFiles';
 import { hasPreviewFlag } from './previewFlags';
 import { readDataUri } from './readDataUri';
 
@@ -55,5 +55,6 @@ export function createBrowserDocumentPicker(files: BrowserFiles): DocumentPicker
       if (!file) return { status: 'cancelled' };
       return { status: 'picked', uri: files.putTemporaryFile(file.name, file), name: file.name };
     },
+    deleteCopy: (uri) => files.deleteFile(getPathFromUri(uri)),
   };
 }

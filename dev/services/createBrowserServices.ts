@@ -21,7 +21,6 @@ export async function createBrowserServices(): Promise<Services> {
     ...createBrowserExportServices(files),
     appVersion: appConfig.expo.version,
     barcodeScanner: {
-      getPermission: getCameraPermission,
       requestPermission: getCameraPermission,
       ScannerView: BrowserScannerView,
     },

@@ -4,7 +4,6 @@ import type { BarcodeScanner } from '../services/BarcodeScanner';
 import { CameraScannerView } from './CameraScannerView';
 
 export const barcodeScanner: BarcodeScanner = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
   ScannerView: CameraScannerView,
 };

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 
 import { documentPicker } from './documentPicker';
 
@@ -21,6 +22,13 @@ test('returns the URI and name of the picked file', async () => {
 
 test('returns cancelled when the user dismisses the picker', async () => {
   expect(await documentPicker.pickDocument()).toEqual({ status: 'cancelled' });
+});
+
+test('deletes the local copy', async () => {
+  const copy = new File(Paths.cache, 'picked.zip');
+  copy.write('content');
+  await documentPicker.deleteCopy(copy.uri);
+  expect(copy.exists).toBe(false);
 });
 
 test('rejects when the file cannot be read', async () => {

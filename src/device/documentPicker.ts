@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 
 import type { DocumentPicker } from '../services/DocumentPicker';
 
@@ -8,5 +9,9 @@ export const documentPicker: DocumentPicker = {
     const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
     const asset = result.assets?.[0];
     return asset ? { status: 'picked', uri: asset.uri, name: asset.name } : { status: 'cancelled' };
+  },
+  async deleteCopy(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
   },
 };

@@ -11,8 +11,6 @@ export interface ScannerViewProps {
 }
 
 export interface BarcodeScanner {
-  /** Never prompts. */
-  getPermission(): Promise<PermissionStatus>;
   /** Prompts if the system still allows it. */
   requestPermission(): Promise<PermissionStatus>;
   /** The camera preview, which fills its parent. Mount it only while permission is granted. */

@@ -8,6 +8,7 @@ export interface MemoryFileStore extends FileStore {
   faults: FaultInjector;
   /** Creates a file outside app storage, as a picker or printer does, and returns its URI. */
   addExternalFile(name: string, content: Uint8Array | string): string;
+  deleteExternalFile(uri: string): void;
   readText(uri: string): string;
   /** Changes the URI of every stored file, as an iOS update does. */
   moveContainer(containerName: string): void;
@@ -42,6 +43,9 @@ export function createMemoryFileStore({
       const uri = `memory:///external/${name}`;
       filesByUri.set(uri, toBytes(content));
       return uri;
+    },
+    deleteExternalFile(uri) {
+      filesByUri.delete(uri);
     },
     readText: (uri) => Buffer.from(getFile(uri)).toString('utf8'),
     moveContainer(containerName) {

@@ -51,7 +51,6 @@ export function createFakeBarcodeScanner(permissions: FakePermissions): FakeBarc
   return {
     ScannerView: probe.Component,
     getMountedProps: probe.getMountedProps,
-    getPermission: async () => permissions.camera,
     requestPermission: async () => requestCameraPermission(permissions),
     emitFrame: (data) => probe.requireProps().onScan(data),
     emitMountError: () => probe.requireProps().onMountError(),

@@ -33,6 +33,7 @@ export function createFakeDocumentPicker(fileStore: MemoryFileStore): FakeDocume
       const { name, content } = document;
       return { status: 'picked', name, uri: fileStore.addExternalFile(name, content) };
     },
+    deleteCopy: async (uri) => fileStore.deleteExternalFile(uri),
   };
 }
 

@@ -27,11 +27,11 @@ export function ArchiveExportStatus({
       </Column>
     );
   }
-  const { fileName, projectCount, equipmentCount, imageCount } = task.value;
+  const { fileName, projectCount, equipmentCount, photoCount } = task.value;
   const { hasUnsavedEdits, omittedRecords, missingImageCount } = task.value;
   return (
     <Column gap="md">
-      <ContentsPanel caption={fileName} {...{ projectCount, equipmentCount, imageCount }} />
+      <ContentsPanel caption={fileName} {...{ projectCount, equipmentCount, photoCount }} />
       {hasUnsavedEdits && (
         <Notice
           tone="warning"

@@ -10,7 +10,7 @@ interface ContentsPanelProps {
   caption: string;
   projectCount: number;
   equipmentCount: number;
-  imageCount: number;
+  photoCount: number;
 }
 
 /** What a project file or backup holds. */
@@ -18,7 +18,7 @@ export function ContentsPanel({ caption, ...counts }: ContentsPanelProps): React
   const figures = [
     { label: 'Projects', text: formatNumber(counts.projectCount, 0) },
     { label: 'Equipment', text: formatNumber(counts.equipmentCount, 0) },
-    { label: 'Photos', text: formatNumber(counts.imageCount, 0) },
+    { label: 'Photos', text: formatNumber(counts.photoCount, 0) },
   ];
   return (
     <Card variant="panel">

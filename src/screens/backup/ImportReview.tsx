@@ -73,7 +73,7 @@ export function ImportReview({ preview, onConfirm }: ImportReviewProps): ReactEl
         caption={`${isBackup ? 'Backup' : 'Project file'} from ${formatTimestamp(preview.createdAt)}`}
         projectCount={preview.projects.length}
         equipmentCount={preview.equipment.length}
-        imageCount={preview.imageCount}
+        photoCount={preview.photoCount}
       />
       {isAlreadyImported && (
         <Notice

@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useStackNavigation } from '../../components/useStackNavigation';
-import { useAppStores } from '../../store/AppContext';
+import { useAppStores, useServices } from '../../store/AppContext';
 import { describeArchiveFailure } from './archiveText';
 import { ImportReview, type ImportChoices } from './ImportReview';
 import { ImportRun } from './ImportRun';
@@ -20,6 +20,7 @@ type ImportScreenProps = StaticScreenProps<{ uri: string; fileName: string }>;
 export function ImportScreen({ route }: ImportScreenProps): ReactElement {
   const { uri, fileName } = route.params;
   const { storage, saveQueue } = useAppStores();
+  const { documentPicker, errorReporter } = useServices();
   const navigation = useStackNavigation();
   const openFile = useOpenFile();
   const [choices, setChoices] = useState<ImportChoices>();
@@ -28,6 +29,12 @@ export function ImportScreen({ route }: ImportScreenProps): ReactElement {
     await saveQueue.getState().flush();
     return storage.archives.inspectFile(uri, onProgress);
   });
+
+  // The copy is as large as the backup, and holds its client data.
+  useEffect(
+    () => () => void documentPicker.deleteCopy(uri).catch(errorReporter.captureException),
+    [documentPicker, errorReporter, uri],
+  );
 
   if (choices) return <ImportRun uri={uri} choices={choices} />;
   const isBackup = inspection.status === 'done' && inspection.value.kind === 'backup';

@@ -5,7 +5,6 @@ import { companySchema, settingsSchema } from '../../domain/settings';
 
 export const ARCHIVE_FORMAT = 'loadstead';
 export const ARCHIVE_VERSION = 1;
-export const ARCHIVE_MIME_TYPE = 'application/zip';
 
 const BYTES_PER_MIB = 1024 * 1024;
 

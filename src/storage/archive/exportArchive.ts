@@ -33,7 +33,8 @@ export interface ExportResult {
   uri: string;
   projectCount: number;
   equipmentCount: number;
-  imageCount: number;
+  /** Excludes the company logo. */
+  photoCount: number;
   /** Records that are unreadable on this device and so are not in the file. Tell the user. */
   omittedRecords: OmittedRecord[];
   /** Images that a record names but whose file is gone. */
@@ -52,6 +53,7 @@ interface ExportJob {
   projectIds: Set<string>;
   equipmentIds: string[];
   imageNames: Set<string>;
+  photoCount: number;
   missingImageNames: Set<string>;
   omittedRecords: OmittedRecord[];
 }
@@ -161,6 +163,7 @@ async function writeEntries(
     projectIds: new Set(),
     equipmentIds: [],
     imageNames: new Set(),
+    photoCount: 0,
     missingImageNames: new Set(),
     omittedRecords: [],
   };
@@ -175,6 +178,7 @@ async function writeEntries(
     await addEquipment(job, unit);
     await completeStep();
   }
+  job.photoCount = job.imageNames.size;
   await addManifest(job, projectId === null ? 'backup' : 'project', now);
   await zip.finish();
   await completeStep();
@@ -195,7 +199,7 @@ export async function exportArchive(
     uri: fileStore.getUri('exports', options.fileName),
     projectCount: job.projectIds.size,
     equipmentCount: job.equipmentIds.length,
-    imageCount: job.imageNames.size,
+    photoCount: job.photoCount,
     omittedRecords: job.omittedRecords,
     missingImageCount: job.missingImageNames.size,
   };

@@ -41,7 +41,7 @@ describe('preview', () => {
       createdAt: '2027-03-01T12:00:00.000Z',
       projects: [{ name: 'Miller', status: 'new', needsCity: false }],
       equipment: [{ name: 'Trane 4TTR4036', status: 'new' }],
-      imageCount: 3,
+      photoCount: 2,
       missingImageCount: 0,
       preferencesStatus: 'new',
     });
@@ -71,7 +71,7 @@ describe('preview', () => {
   test('reports a missing photo', async () => {
     const edited = editEntries(projectFile, (entries) => delete entries['images/coil.jpg']);
     expect(await inspectBytes(receiver, edited)).toMatchObject({
-      imageCount: 1,
+      photoCount: 1,
       missingImageCount: 1,
     });
   });

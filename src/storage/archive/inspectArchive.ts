@@ -43,7 +43,8 @@ export interface ArchivePreview {
   createdAt: string;
   projects: ProjectPreview[];
   equipment: RecordPreview[];
-  imageCount: number;
+  /** Excludes the company logo. */
+  photoCount: number;
   /** Images that a record names but that are neither in the file nor on this device. */
   missingImageCount: number;
   /** Records that the sender's device could not read, and left out. */
@@ -137,12 +138,11 @@ export async function inspectArchive(
     await completeStep();
   }
 
-  const logoFileName = manifest.preferences.company?.logoFileName;
-  const referencedNames = new Set(logoFileName ? [logoFileName] : []);
+  const photoNames = new Set<string>();
   const equipment: RecordPreview[] = [];
   for (const index of manifest.equipmentIds.keys()) {
     const unit = await archive.readEquipment(index);
-    for (const fileName of unit.photoFileNames) referencedNames.add(fileName);
+    for (const fileName of unit.photoFileNames) photoNames.add(fileName);
     const name = `${unit.make} ${unit.model}`.trim();
     equipment.push(
       await previewRecord(context, equipmentMatcher, renamePhotos(unit, storedNames), name),
@@ -151,14 +151,16 @@ export async function inspectArchive(
   }
 
   const namesOnDevice = new Set(await context.fileStore.listNames('images'));
-  const unarchivedNames = [...referencedNames].filter((name) => !imageEntries.has(name));
+  const logoFileName = manifest.preferences.company?.logoFileName;
+  const referencedNames = logoFileName ? [...photoNames, logoFileName] : [...photoNames];
+  const unarchivedNames = referencedNames.filter((name) => !imageEntries.has(name));
   const preferences = renameLogo(manifest.preferences, storedNames);
   return {
     kind: manifest.kind,
     createdAt: manifest.createdAt,
     projects,
     equipment,
-    imageCount: referencedNames.size - unarchivedNames.length,
+    photoCount: [...photoNames].filter((name) => imageEntries.has(name)).length,
     missingImageCount: unarchivedNames.filter((name) => !namesOnDevice.has(name)).length,
     omittedRecordCount: manifest.omittedRecordCount,
     ...(await previewPreferences(context, preferences, manifest.supplyDeltaF)),

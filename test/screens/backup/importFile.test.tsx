@@ -291,3 +291,12 @@ describe('an import whose photos could not be moved', () => {
     expect(screen.queryByText('An import is not finished')).toBeNull();
   });
 });
+
+test('the picker’s copy of a file is deleted when its review closes', async () => {
+  const services = await renderApp();
+  await pickFile(services, await createBackupBytes());
+  const readCopy = () => services.fileStore.readText('memory:///external/ATTACHMENT.BIN');
+  expect(readCopy).not.toThrow();
+  await pressControl('Cancel');
+  expect(readCopy).toThrow('No file exists');
+});
