@@ -24,12 +24,12 @@ export function readHtmlText(markup: string) {
     .trim();
 }
 
-/** Returns the cell texts of the first table that follows `precedingText`. */
+/** Returns the visible cell texts of the first table that follows `precedingText`. */
 export function readHtmlTable(markup: string, precedingText: string) {
   const startIndex = markup.indexOf(precedingText);
   if (startIndex === -1) throw new Error(`markup does not contain "${precedingText}"`);
   const table = markup.slice(startIndex, markup.indexOf('</table>', startIndex));
-  return [...table.matchAll(/<tr\b.*?<\/tr>/gs)].map(([row]) =>
+  return [...table.matchAll(/<tr\b(?![^>]* hidden).*?<\/tr>/gs)].map(([row]) =>
     [...row.matchAll(/<t[hd]\b.*?<\/t[hd]>/gs)].map(([cell]) => readHtmlText(cell)),
   );
 }

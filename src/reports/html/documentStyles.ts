@@ -5,6 +5,9 @@ import { radii } from '../../theme/metrics';
 /** The media query under which a document's columns stack. It never applies in print. */
 export const NARROW_SCREEN_QUERY = '@media screen and (max-width: 680px)';
 
+/** Only WebKit knows this font keyword. */
+const WEBKIT_QUERY = '@supports (font: -apple-system-body)';
+
 export const logoLimitsPx = { width: 150, height: 48 };
 
 const FONT_STACK = "Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
@@ -68,7 +71,7 @@ thead { display: table-header-group; }
 th, td { padding: 4px 0 4px 12px; text-align: left; vertical-align: top; border-bottom: 1px solid ${colors.cardBorder}; }
 th:first-child { padding-left: 0; }
 tbody th { font-weight: 700; }
-thead th { vertical-align: bottom; font-size: 11px; font-weight: 700; overflow-wrap: normal; color: ${colors.secondaryText}; border-bottom-color: ${colors.fieldBorder}; }
+thead th, .header-copy th { vertical-align: bottom; font-size: 11px; font-weight: 700; overflow-wrap: normal; color: ${colors.secondaryText}; border-bottom-color: ${colors.fieldBorder}; }
 .numeric { text-align: right; font-variant-numeric: tabular-nums; }
 td.numeric { white-space: nowrap; }
 tr.part th { padding-left: 14px; }
@@ -91,6 +94,7 @@ tr.total > * { font-weight: 800; color: ${colors.title}; border-top: 1.5px solid
 .badge { display: inline-block; padding: 0 6px; font-size: 10px; font-weight: 700; white-space: nowrap; border-radius: ${radii.pill}px; }
 .notice { margin: 10px 0; padding: 8px 12px; border-radius: ${radii.inset}px; }
 ${toneStyles}
+${WEBKIT_QUERY} { @media print { tr.header-copy { display: table-row; } } }
 
 @media screen {
   body { padding: 24px; background: ${colors.page}; }

@@ -1,5 +1,8 @@
 import { html, type Html, type HtmlContent } from './html';
 
+/** About half a page of one-line rows, so that every page of a long table has a header. */
+const HEADER_INTERVAL_ROW_COUNT = 20;
+
 export interface TableColumn {
   label: HtmlContent;
   /** Aligns the column to the right and keeps each value on one line. */
@@ -33,17 +36,30 @@ function renderRow({ cells, kind }: TableRow, columns: readonly TableColumn[]): 
   </tr>`;
 }
 
-/** Rows are never split between pages, and the table scrolls sideways on a narrow screen. */
+/**
+ * Rows are never split between pages, and the table scrolls sideways on a narrow screen. WebKit
+ * does not repeat `thead` on later pages, so a long table holds copies that only WebKit prints.
+ */
 export function renderTable(columns: readonly TableColumn[], rows: readonly TableRow[]): Html {
+  const headers = columns.map(renderColumnHeader);
+  const bodyRows = rows.map((row, index) => [
+    index > 0 &&
+      index % HEADER_INTERVAL_ROW_COUNT === 0 &&
+      row.kind !== 'total' &&
+      html`<tr class="header-copy" hidden>
+        ${headers}
+      </tr>`,
+    renderRow(row, columns),
+  ]);
   return html`<div class="table-frame">
     <table>
       <thead>
         <tr>
-          ${columns.map(renderColumnHeader)}
+          ${headers}
         </tr>
       </thead>
       <tbody>
-        ${rows.map((row) => renderRow(row, columns))}
+        ${bodyRows}
       </tbody>
     </table>
   </div>`;
