@@ -8,7 +8,7 @@ import { facesOutdoors } from './opaque';
 import type { GetSolarMultipliers } from './solar';
 
 /** Sun on a skylight's curb, and the attic around its shaft, add this to the summer difference. */
-const LIGHT_WELL_EXCESS_F = 15;
+export const LIGHT_WELL_EXCESS_F = 15;
 
 /** A part of a window or skylight that conducts heat. */
 interface ConductionPath {

@@ -20,7 +20,7 @@ const SOIL_CONDUCTIVITY = 0.8;
 /** Soil is warmer than the design air temperature (Manual J Section A12-4). */
 const SOIL_TEMPERATURE_FACTOR = 0.85;
 /** A heated floor runs this much above room temperature (Manual J Table 4A). */
-const RADIANT_FLOOR_EXCESS_F = 25;
+export const RADIANT_FLOOR_EXCESS_F = 25;
 
 const componentsByCategory: Record<EnvelopeCategory, LoadComponent> = {
   wall: 'walls',

@@ -9,6 +9,8 @@ const REFERENCE_SHGC = 0.87;
 /** Blinds with slats at 45° admit this multiple of the closed figure (Manual J Table 3D-4). */
 const OPEN_SLAT_FACTOR = 1.175;
 export const DEFAULT_WINDOW_HEIGHT_FT = 4;
+export const DEFAULT_SHADE_COLOR = 'medium';
+export const DEFAULT_SCREEN_TYPE = 'insectOutdoor';
 
 /** The tables are for the northern hemisphere. */
 const southernOrientations: Record<Orientation, Orientation> = {
@@ -66,7 +68,7 @@ function getInternalShadeFactor(type: GlazingType): number {
   if (type.intShade === 'none') return 1;
   const glassClass = type.glassClass ?? estimateGlassClass(type.uFactor, type.shgc);
   const factorsByColor = getLoadTables().closedShadeFactors[glassClass][type.intShade];
-  const closedFactor = factorsByColor[type.intShadeColor ?? 'medium'];
+  const closedFactor = factorsByColor[type.intShadeColor ?? DEFAULT_SHADE_COLOR];
   if (type.intShade === 'blinds') return Math.min(1, OPEN_SLAT_FACTOR * closedFactor);
   // Drapes and roller shades are taken as half drawn.
   return (1 + closedFactor) / 2;
@@ -107,7 +109,7 @@ export function calculateSolarMultipliers(
   const shadedClfs = coolingLoadFactors.N[interior];
 
   const externalShade =
-    type.extShade === 'screen' ? (type.screenType ?? 'insectOutdoor') : type.extShade;
+    type.extShade === 'screen' ? (type.screenType ?? DEFAULT_SCREEN_TYPE) : type.extShade;
   const { solarFactor, sunlitFactor } = externalShades[externalShade];
 
   const shadeLines = getShadeLines(type, exposure, latitudeDeg);

@@ -56,11 +56,11 @@ function listLeakageFacts(
   ];
 }
 
-function listDuctFacts(ducts: Ducts, createFact: CreateFact): OptionalFact[] {
+function listDuctFacts(ducts: Ducts, floorAreaFt2: number, createFact: CreateFact): OptionalFact[] {
   return [
     createFact('Duct insulation', ducts.rValue, 'rValue'),
     { label: 'Duct sealing', value: ductSealingLabels[ducts.sealing].label },
-    createFact('Floor area served by ducts', ducts.servedFloorAreaFt2, 'area'),
+    createFact('Floor area served by ducts', ducts.servedFloorAreaFt2 ?? floorAreaFt2, 'area'),
     createFact('Fraction of ducts exposed', ducts.exposedFraction, 'ratio'),
     createFact('Supply duct area', ducts.supplyAreaFt2, 'area'),
     createFact('Return duct area', ducts.returnAreaFt2, 'area'),
@@ -98,7 +98,7 @@ function listInputFacts(result: CalculatedProject, unitSystem: UnitSystem): Fact
     ),
     ...selectEntered(
       project.ducts
-        ? listDuctFacts(project.ducts, createFact)
+        ? listDuctFacts(project.ducts, loads.floorAreaFt2, createFact)
         : [createFact('Duct loss', project.ductLossPct, 'percent')],
       'ducts',
     ),

@@ -225,3 +225,27 @@ describe('the document', () => {
     );
   });
 });
+
+describe('factors from tables', () => {
+  it('derive a solar gain from the sun, the SHGC and each shade', () => {
+    const [, row] = readHtmlTable(renderReport(createCheckHouse()), '<h2>Solar gain');
+    const [sun, ...factors] = row!.slice(1, -1).map(parseFigure);
+    // The worked example of docs/method.md.
+    const expectedGain = 49.63;
+    expect(row!.at(-1)).toBe(String(expectedGain));
+    expect(factors.reduce((product, factor) => product * factor, sun!)).toBeCloseTo(
+      expectedGain,
+      1,
+    );
+  });
+
+  it('state the cooling group of a type that names none', () => {
+    const project = createCheckHouse({ envelopeType: { cltdGroup: undefined } });
+    expect(readReportText(project)).toContain('Wall group E');
+  });
+
+  it('state the color of a shade that names none', () => {
+    const project = createCheckHouse({ glazingType: { intShade: 'blinds' } });
+    expect(readReportText(project)).toContain('Inside: Blinds, medium');
+  });
+});

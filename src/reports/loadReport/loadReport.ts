@@ -4,12 +4,14 @@ import { renderDocument, type DocumentContext } from '../html/document';
 import { createExportedRoomsTable } from '../roomsGrid';
 import { renderSizingSection } from '../sizingSection';
 import { renderConditionSections } from './conditionSections';
+import { renderFactorNoteSection } from './factorNoteSection';
 import { renderHouseInputSection } from './houseInputSection';
 import { loadReportStyles } from './loadReportStyles';
 import { renderBreakdownSection, renderRoomsSection } from './loadTableSections';
 import { renderMethodSection } from './methodSection';
 import { formatReportTitle, LOAD_REPORT_KIND } from './reportMessage';
 import { renderRoomDetailSection } from './roomDetailSection';
+import { renderSolarGainSection } from './solarGainTable';
 import { renderSummaryPage } from './summaryPage';
 import { renderTypeSchedules } from './typeSchedules';
 
@@ -28,7 +30,9 @@ export function renderLoadReport(
     renderSizingSection(result, unitSystem),
     renderRoomDetailSection(result, roomsTable, unitSystem),
     renderTypeSchedules(result.project, unitSystem),
+    renderSolarGainSection(result, unitSystem),
     renderHouseInputSection(result, unitSystem),
+    renderFactorNoteSection(result, unitSystem),
     renderMethodSection(),
   ];
   return renderDocument(

@@ -1,5 +1,7 @@
+import { DEFAULT_SCREEN_TYPE, DEFAULT_SHADE_COLOR } from '../../calculation/solar';
 import { findConstruction } from '../../catalog/constructions';
 import { CONSTRUCTION_NUMBERS_NOTICE } from '../../catalog/dataCredits';
+import { estimateGlassClass, getDefaultCltdGroup } from '../../catalog/loadTables';
 import { cltdGroupLabels } from '../../domain/cltdGroupLabels';
 import { envelopeCategoryLabels, formatRoofFinish } from '../../domain/envelopeLabels';
 import type { EnvelopeType } from '../../domain/envelopeType';
@@ -36,12 +38,12 @@ function createTypeCells(type: EnvelopeType | GlazingType, kindLabel: string): H
 }
 
 function createEnvelopeRow(type: EnvelopeType, unitSystem: UnitSystem): TableRow {
-  const { cltdGroup, roofFinish, fFactor } = type;
+  const { cltdGroup = getDefaultCltdGroup(type.category), roofFinish, fFactor } = type;
   return {
     cells: [
       ...createTypeCells(type, envelopeCategoryLabels[type.category]),
       [
-        cltdGroup && cltdGroupLabels[cltdGroup],
+        cltdGroupLabels[cltdGroup],
         roofFinish && renderNote(formatRoofFinish(roofFinish, type.family)),
         type.isCltdGroupOverridden && renderNote('Chosen by user'),
       ],
@@ -52,20 +54,20 @@ function createEnvelopeRow(type: EnvelopeType, unitSystem: UnitSystem): TableRow
 }
 
 function describeShading(type: GlazingType, unitSystem: UnitSystem): HtmlContent {
-  const { intShade, intShadeColor, extShade, screenType, glassClass } = type;
-  const color =
-    intShade !== 'none' && intShadeColor
-      ? `, ${shadeColorLabels[intShadeColor].toLowerCase()}`
-      : '';
+  const { intShade, extShade, intShadeColor = DEFAULT_SHADE_COLOR } = type;
+  const hasInsideShade = intShade !== 'none';
+  const color = hasInsideShade ? `, ${shadeColorLabels[intShadeColor].toLowerCase()}` : '';
   const outside =
-    extShade === 'screen' && screenType
-      ? screenTypeLabels[screenType]
+    extShade === 'screen'
+      ? screenTypeLabels[type.screenType ?? DEFAULT_SCREEN_TYPE]
       : externalShadeLabels[extShade];
   const details = [
     describeOptionalQuantity('Overhang', type.overhangDepthFt, 'length', unitSystem),
     describeOptionalQuantity('Gap above glass', type.overhangHeightFt, 'length', unitSystem),
     describeOptionalQuantity('Glass height', type.windowHeightFt, 'length', unitSystem),
-    glassClass && glassClassLabels[glassClass],
+    // The class of the glass affects only the factor of an inside shade.
+    hasInsideShade &&
+      glassClassLabels[type.glassClass ?? estimateGlassClass(type.uFactor, type.shgc)],
   ];
   return [
     `Inside: ${internalShadeLabels[intShade]}${color} · Outside: ${outside}`,
