@@ -51,7 +51,9 @@ export function ConstructionBrowser({
     [category, group, query],
   );
   const listRef = useRef<FlashListRef<Construction>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [matches]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [matches]);
 
   const advice = `Try a few words, such as “${exampleQueries[category]}”.`;
   return (

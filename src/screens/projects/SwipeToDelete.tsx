@@ -54,7 +54,9 @@ export function SwipeToDelete({
   const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
-    <View style={[styles.container, isSwiping && styles.clipped]}>
+    // A flattened view is created when it starts to clip, and the card's move into it would cancel
+    // the active gesture.
+    <View collapsable={false} style={[styles.container, isSwiping && styles.clipped]}>
       {isSwiping && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.action]}>
           <View style={styles.actionLabel}>
