@@ -1,12 +1,13 @@
 import type { Project } from './project';
 import { findRecord, removeRecord, upsertRecord } from './records';
-import type {
-  CoolingKind,
-  HeatingKind,
-  EquipmentOption,
-  ImprovementChoice,
-  ImprovementKind,
-  SizingPlan,
+import {
+  isAtMost,
+  type CoolingKind,
+  type EquipmentOption,
+  type HeatingKind,
+  type ImprovementChoice,
+  type ImprovementKind,
+  type SizingPlan,
 } from './sizingPlan';
 
 export function updateSizingPlan(project: Project, changes: Partial<SizingPlan>): Project {
@@ -35,6 +36,35 @@ export function setMainUnit(
     return { ...option, coolingKind: undefined, heatingKind: kind };
   }
   return { ...option, coolingKind: kind, heatingKind: option.coolingKind && option.heatingKind };
+}
+
+function clearAboveLimit(
+  capacityBtuh: number | undefined,
+  limitBtuh: number | undefined,
+): number | undefined {
+  return isAtMost(capacityBtuh, limitBtuh) ? capacityBtuh : undefined;
+}
+
+/** Clears a higher sensible capacity, so that a smaller unit can be entered in form order. */
+export function setTotalCooling(
+  option: Partial<EquipmentOption>,
+  totalCoolingBtuh: number | undefined,
+): Partial<EquipmentOption> {
+  const sensibleCoolingBtuh = clearAboveLimit(option.sensibleCoolingBtuh, totalCoolingBtuh);
+  return { ...option, totalCoolingBtuh, sensibleCoolingBtuh };
+}
+
+/** Like `setTotalCooling`, for the capacities at 17 °F and 5 °F. */
+export function setCapacity47(
+  option: Partial<EquipmentOption>,
+  capacity47Btuh: number | undefined,
+): Partial<EquipmentOption> {
+  return {
+    ...option,
+    capacity47Btuh,
+    capacity17Btuh: clearAboveLimit(option.capacity17Btuh, capacity47Btuh),
+    capacity5Btuh: clearAboveLimit(option.capacity5Btuh, capacity47Btuh),
+  };
 }
 
 export function deleteOption(project: Project, optionId: string): Project {

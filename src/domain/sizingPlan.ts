@@ -32,7 +32,7 @@ const capacityConditionsSchema = z.object({
 });
 export type CapacityConditions = z.infer<typeof capacityConditionsSchema>;
 
-function isAtMost(value: number | undefined, limit: number | undefined): boolean {
+export function isAtMost(value: number | undefined, limit: number | undefined): boolean {
   return value === undefined || limit === undefined || value <= limit;
 }
 

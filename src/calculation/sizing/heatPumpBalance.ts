@@ -36,8 +36,7 @@ export interface HeatPumpBalance extends HeatingDesign {
   designOutputBtuh: number;
   /** The heating load that the heat pump leaves uncovered at `heatDesignF`. */
   supplementalBtuh: number;
-  /** Absent when output exceeds heat loss at every temperature. */
-  balancePointF?: number;
+  balancePointF: number;
 }
 
 /** A straight line through the capacity at 17 °F. */
@@ -46,30 +45,35 @@ interface CapacityLine {
   slopeBtuhPerF: number;
 }
 
-export function estimateCapacity17Btuh(
+/** The typical capacity, or the manufacturer's `capacity5Btuh` where that is higher. */
+function estimateCapacity17Btuh(
   capacity47Btuh: number,
-  compressor = DEFAULT_COMPRESSOR,
+  { compressor = DEFAULT_COMPRESSOR, capacity5Btuh = 0 }: Partial<EquipmentOption>,
 ): number {
-  return capacity17Ratios[compressor] * capacity47Btuh;
+  return Math.max(capacity17Ratios[compressor] * capacity47Btuh, capacity5Btuh);
 }
 
 /** Returns undefined unless `option` is a heat pump with a capacity at 47 °F. */
-export function findHeatPumpCurve(option: EquipmentOption): HeatPumpCurve | undefined {
-  const { coolingKind, compressor, capacity47Btuh, capacity17Btuh, capacity5Btuh } = option;
+export function findHeatPumpCurve(option: Partial<EquipmentOption>): HeatPumpCurve | undefined {
+  const { coolingKind, capacity47Btuh, capacity17Btuh, capacity5Btuh } = option;
   if (coolingKind !== 'heatPump' || capacity47Btuh === undefined) return undefined;
   return {
     capacity47Btuh,
-    capacity17Btuh: capacity17Btuh ?? estimateCapacity17Btuh(capacity47Btuh, compressor),
+    capacity17Btuh: capacity17Btuh ?? estimateCapacity17Btuh(capacity47Btuh, option),
     capacity5Btuh,
   };
 }
 
+/**
+ * Output never rises as the temperature falls. A `capacity5Btuh` above `capacity17Btuh` is usually a
+ * maximum beside a rated figure, and the line through the two would understate backup heat.
+ */
 function getCapacityLine(curve: HeatPumpCurve, outdoorF: number): CapacityLine {
   const { capacity47Btuh, capacity17Btuh, capacity5Btuh } = curve;
   const { mild, cold, severe } = ratingTemperaturesF;
   const slopeBtuhPerF =
     outdoorF < cold && capacity5Btuh !== undefined
-      ? (capacity17Btuh - capacity5Btuh) / (cold - severe)
+      ? Math.max(0, capacity17Btuh - capacity5Btuh) / (cold - severe)
       : (capacity47Btuh - capacity17Btuh) / (mild - cold);
   return { capacity17Btuh, slopeBtuhPerF };
 }
@@ -85,14 +89,13 @@ export function calculateHeatLossBtuh(design: HeatingDesign, outdoorF: number): 
   return (design.heatingBtuh * (ZERO_LOAD_F - outdoorF)) / (ZERO_LOAD_F - design.heatDesignF);
 }
 
-function findBalancePointF(curve: HeatPumpCurve, design: HeatingDesign): number | undefined {
+function findBalancePointF(curve: HeatPumpCurve, design: HeatingDesign): number {
   const { cold, severe } = ratingTemperaturesF;
   const deficit17Btuh = calculateHeatLossBtuh(design, cold) - curve.capacity17Btuh;
   // A deficit at 17 °F puts the crossing on the upper segment, and a surplus on the lower one.
   const line = getCapacityLine(curve, deficit17Btuh >= 0 ? cold : severe);
   const loadSlopeBtuhPerF = design.heatingBtuh / (ZERO_LOAD_F - design.heatDesignF);
-  const convergenceBtuhPerF = loadSlopeBtuhPerF + line.slopeBtuhPerF;
-  return convergenceBtuhPerF > 0 ? cold + deficit17Btuh / convergenceBtuhPerF : undefined;
+  return cold + deficit17Btuh / (loadSlopeBtuhPerF + line.slopeBtuhPerF);
 }
 
 /** Returns undefined when there is no heating load, or `heatDesignF` is 65 or more. */
@@ -117,8 +120,8 @@ export function calculateHeatPumpBalance(
 /** Further below the design temperature, a balance point rests on extrapolation alone. */
 const MAX_SHOWN_MARGIN_F = 20;
 
-/** Returns the balance point unless it is absent or far colder than the site ever gets. */
+/** Returns the balance point unless it is far colder than the site ever gets. */
 export function findShownBalancePointF(balance: HeatPumpBalance): number | undefined {
-  const { balancePointF = -Infinity, heatDesignF } = balance;
+  const { balancePointF, heatDesignF } = balance;
   return balancePointF >= heatDesignF - MAX_SHOWN_MARGIN_F ? balancePointF : undefined;
 }

@@ -29,7 +29,7 @@ function summarizeBalance(
   unitSystem: UnitSystem,
 ): string {
   const { balancePointF, supplementalBtuh, heatDesignF } = balance;
-  if (balancePointF === undefined || supplementalBtuh === 0) {
+  if (supplementalBtuh === 0) {
     const designTemperature = formatQuantity(heatDesignF, 'temperature', unitSystem);
     return `The heat pump heats this house alone on the ${designTemperature} design night, with no backup heat.`;
   }
@@ -49,8 +49,12 @@ function describeAssumptions(
   const { cold, severe } = ratingTemperaturesF;
   const format = (outdoorF: number): string => formatQuantity(outdoorF, 'temperature', unitSystem);
   const lowestRatingF = capacity5Btuh === undefined ? cold : severe;
+  const isCapacity5Ignored = (capacity5Btuh ?? 0) > (capacity17Btuh ?? Infinity);
   return [
-    capacity17Btuh === undefined && `Output at ${format(cold)} is typical, not the maker’s figure.`,
+    capacity17Btuh === undefined &&
+      `Output at ${format(cold)} is an estimate, not the maker’s figure.`,
+    isCapacity5Ignored &&
+      `The ${format(severe)} capacity is above the ${format(cold)} one, so the lower is used. Enter the maximum output at both.`,
     heatDesignF < lowestRatingF &&
       `Below ${format(lowestRatingF)} the line is an estimate; check how cold the unit can run.`,
     'Defrost cycles are not counted.',

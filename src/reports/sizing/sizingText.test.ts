@@ -104,3 +104,9 @@ describe('a copied option', () => {
     expect(describeSourceConditions(furnace, site, 'IP')).toBeUndefined();
   });
 });
+
+it('says that a 5 °F capacity above the 17 °F one is not used', () => {
+  const option = { ...heatPump, capacity5Btuh: 30_000 };
+  const { note } = describeBalance(evaluate(option).balance!, option, 'IP');
+  expect(note).toContain('The 5°F capacity is above the 17°F one, so the lower is used');
+});

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { bindField, type Editor } from '../../components/fields/editor';
+import { bindField, bindUpdate, type Editor } from '../../components/fields/editor';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { Grid } from '../../components/Grid';
 import { Section } from '../../components/Section';
+import { setTotalCooling } from '../../domain/sizingEdits';
 import type { CapacityConditions, EquipmentOption } from '../../domain/sizingPlan';
 import { fitSubjectLabels } from '../../reports/sizing/fitText';
 import { useUnitSystem } from '../../store/AppContext';
@@ -38,7 +39,8 @@ export function CoolingCapacityFields({ editor, site }: CoolingCapacityFieldsPro
         <Grid>
           <CapacityField
             label={fitSubjectLabels.totalCooling}
-            {...bindField(editor, 'totalCoolingBtuh')}
+            help="Clears a sensible figure above it"
+            {...bindUpdate(editor, 'totalCoolingBtuh', setTotalCooling)}
           />
           <CapacityField
             label={fitSubjectLabels.sensibleCooling}

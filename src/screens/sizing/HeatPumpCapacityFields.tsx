@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
-import {
-  estimateCapacity17Btuh,
-  ratingTemperaturesF,
-} from '../../calculation/sizing/heatPumpBalance';
+import { findHeatPumpCurve, ratingTemperaturesF } from '../../calculation/sizing/heatPumpBalance';
 import { Card } from '../../components/Card';
-import { bindField, type Editor } from '../../components/fields/editor';
+import { bindField, bindUpdate, type Editor } from '../../components/fields/editor';
 import { Grid } from '../../components/Grid';
 import { Section } from '../../components/Section';
+import { setCapacity47 } from '../../domain/sizingEdits';
 import type { EquipmentOption } from '../../domain/sizingPlan';
 import { useUnitSystem } from '../../store/AppContext';
 import { formatQuantity } from '../../units/formatQuantity';
@@ -19,7 +17,7 @@ export function HeatPumpCapacityFields({
   editor: Editor<Partial<EquipmentOption>>;
 }): ReactElement {
   const unitSystem = useUnitSystem();
-  const { capacity47Btuh, compressor } = editor.value;
+  const estimatedCurve = findHeatPumpCurve({ ...editor.value, capacity17Btuh: undefined });
   const formatLabel = (outdoorF: number): string =>
     `Heating at ${formatQuantity(outdoorF, 'temperature', unitSystem)}`;
   return (
@@ -28,14 +26,13 @@ export function HeatPumpCapacityFields({
         <Grid>
           <CapacityField
             label={formatLabel(ratingTemperaturesF.mild)}
-            {...bindField(editor, 'capacity47Btuh')}
+            help="Clears a colder figure above it"
+            {...bindUpdate(editor, 'capacity47Btuh', setCapacity47)}
           />
           <CapacityField
             label={formatLabel(ratingTemperaturesF.cold)}
-            help="A typical figure if empty"
-            defaultValue={
-              capacity47Btuh && Math.round(estimateCapacity17Btuh(capacity47Btuh, compressor))
-            }
+            help="Estimated if empty"
+            defaultValue={estimatedCurve && Math.round(estimatedCurve.capacity17Btuh)}
             {...bindField(editor, 'capacity17Btuh')}
           />
           <CapacityField
