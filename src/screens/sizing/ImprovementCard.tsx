@@ -10,19 +10,17 @@ import { SwitchField } from '../../components/fields/SwitchField';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
-import { findRecord } from '../../domain/records';
 import { updateImprovement } from '../../domain/sizingEdits';
 import { improvementLabels } from '../../domain/sizingLabels';
 import type { ImprovementChoice, ImprovementKind } from '../../domain/sizingPlan';
 import { compareLoads, compareSizes } from '../../reports/sizing/improvementText';
 import { useUnitSystem } from '../../store/AppContext';
-import { useProject, useProjectActions } from '../../store/OpenProjectContext';
+import { useProjectActions } from '../../store/OpenProjectContext';
 import type { OfferedImprovement } from '../../templates/improvements/evaluateImprovements';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ComparisonRow } from './ComparisonRow';
 
-const NO_BREAK_SPACE = '\u00a0';
 /** Larger text needs the width that the icon takes. */
 const MAX_ICON_FONT_SCALE = 1.3;
 
@@ -39,45 +37,41 @@ interface ImprovementCardProps {
   surveyedLoads: LoadResult;
 }
 
-/** The switch follows the project at once; the figures follow the debounced result. */
 export function ImprovementCard({
   improvement,
   surveyedLoads,
 }: ImprovementCardProps): ReactElement {
-  const { kind, targetLabel, targets, target, loads } = improvement;
+  const { kind, isSelected, targetLabel, targets, target, loads } = improvement;
   const unitSystem = useUnitSystem();
   const { fontScale } = useTheme();
   const { editProject } = useProjectActions();
-  const choice = useProject((project) => project.sizing.improvements?.[kind]);
   const loadComparisons = compareLoads(surveyedLoads, loads, unitSystem);
-  const effects = loadComparisons.map(({ label, change }) =>
-    `${label} ${change}`.toLowerCase().replace(/ /g, NO_BREAK_SPACE),
-  );
+  const effects = loadComparisons.map(({ label, change }) => `${label} ${change}`.toLowerCase());
 
   function updateChoice(changes: ImprovementChoice): void {
     editProject((project) => updateImprovement(project, kind, changes));
   }
 
   return (
-    <Card variant={choice?.isSelected ? 'selected' : 'outlined'} style={styles.card}>
+    <Card variant={isSelected ? 'selected' : 'outlined'} style={styles.card}>
       <Row gap="md">
         {fontScale <= MAX_ICON_FONT_SCALE && <IconTile icon={icons[kind]} />}
         <Column fills>
           <SwitchField
             label={improvementLabels[kind]}
             help={`${target.label}: ${effects.join(', ')}`}
-            value={choice?.isSelected}
-            onChange={(isSelected) => updateChoice({ isSelected })}
+            value={isSelected}
+            onChange={(isOn) => updateChoice({ isSelected: isOn })}
           />
         </Column>
       </Row>
-      {choice?.isSelected && (
+      {isSelected && (
         <>
           <ChoiceField
             label={targetLabel}
             help={target.changes.join('\n')}
             choices={targets.map(({ id, label }) => ({ value: id, label }))}
-            value={(findRecord(targets, choice.targetId) ?? target).id}
+            value={target.id}
             onChange={(targetId) => updateChoice({ targetId })}
           />
           <Column gap="xs">

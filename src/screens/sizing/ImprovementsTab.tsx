@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { CalculatedProject } from '../../calculation/calculateProject';
 import { ListRow } from '../../components/ListRow';
@@ -7,19 +7,14 @@ import { RowGroup } from '../../components/RowGroup';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
 import { improvementLabels } from '../../domain/sizingLabels';
-import { useUnitSystem } from '../../store/AppContext';
-import { evaluateImprovements } from '../../templates/improvements/evaluateImprovements';
 import { BeforeAfterCard } from './BeforeAfterCard';
 import { ImprovementCard } from './ImprovementCard';
 import { SideBySide } from './SideBySide';
+import { useImprovements } from './useImprovements';
 
 /** Recalculates the house several times, so it is mounted only while it is in view. */
 export function ImprovementsTab({ result }: { result: CalculatedProject }): ReactElement {
-  const unitSystem = useUnitSystem();
-  const { offered, unavailable, improvedLoads } = useMemo(
-    () => evaluateImprovements(result, unitSystem),
-    [result, unitSystem],
-  );
+  const { offered, unavailable, improvedLoads } = useImprovements(result);
   return (
     <ScrollPage>
       {offered.length === 0 ? (

@@ -8,7 +8,7 @@ import { findProjectViolation } from '../../domain/projectValidation';
 import { updateRecord } from '../../domain/records';
 import { improvementKinds, type ImprovementKind } from '../../domain/sizingPlan';
 import { createImprovedCopy } from './createImprovedCopy';
-import { evaluateImprovements } from './evaluateImprovements';
+import { createImprovementEvaluator, evaluateSelectedImprovements } from './evaluateImprovements';
 
 interface HouseParts extends Partial<Project> {
   wall?: string;
@@ -43,7 +43,7 @@ function buildHouse(parts: HouseParts = {}): Project {
 
 function evaluateOne(project: Project, kind: ImprovementKind, targetId?: string) {
   const sizing = { options: [], improvements: { [kind]: { isSelected: true, targetId } } };
-  return evaluateImprovements(calculateValidProject({ ...project, sizing }), 'IP', [kind]);
+  return evaluateSelectedImprovements(calculateValidProject({ ...project, sizing }), 'IP');
 }
 
 function expectSameLoads(actual: object | undefined, expectedProject: Project) {
@@ -113,13 +113,13 @@ describe('with every improvement selected', () => {
   });
 
   it('gives the loads of all the hand edits together', () => {
-    expectSameLoads(evaluateImprovements(createResult(), 'IP').improvedLoads, handEdited);
+    expectSameLoads(evaluateSelectedImprovements(createResult(), 'IP').improvedLoads, handEdited);
   });
 
   it('does not change the surveyed project', () => {
     const result = createResult();
     const serialized = JSON.stringify(result.project);
-    evaluateImprovements(result, 'IP');
+    evaluateSelectedImprovements(result, 'IP');
     expect(JSON.stringify(result.project)).toBe(serialized);
   });
 
@@ -176,4 +176,18 @@ it('keeps windows whose replacement would admit more sun', () => {
     shgc: 0.15,
   }));
   expect(evaluateOne({ ...house, glazingTypes }, 'windows').offered).toEqual([]);
+});
+
+it('reuses the loads of a target when its improvement is switched on', () => {
+  const evaluate = createImprovementEvaluator(calculateValidProject(buildHouse()), 'IP');
+  const [attic] = evaluate(undefined).offered;
+  expect(evaluate({ atticInsulation: { isSelected: true } }).improvedLoads).toBe(attic!.loads);
+});
+
+it.each([
+  ['airSealing', ['ducts']],
+  ['ductSealing', ['airLeakage']],
+] as const)('no longer assumes the input that %s changes', (kind, expectedInputs) => {
+  const house = buildHouse({ assumedInputs: ['airLeakage', 'ducts'] });
+  expect(evaluateOne(house, kind).improvedProject.assumedInputs).toEqual(expectedInputs);
 });

@@ -3,7 +3,7 @@ import { calculateProject, type CalculatedProject } from '../../calculation/calc
 import { hasLoad } from '../../calculation/sizing/sizingLoads';
 import type { Project } from '../../domain/project';
 import { updateSizingPlan } from '../../domain/sizingEdits';
-import { improvementKinds, type ImprovementKind } from '../../domain/sizingPlan';
+import { improvementKinds, type ImprovementKind, type SizingPlan } from '../../domain/sizingPlan';
 import type { UnitSystem } from '../../units/quantityKinds';
 import type { ImprovementOffer, ImprovementTarget } from './improvementOffer';
 import { createAtticOffer, createWallOffer } from './insulation';
@@ -55,21 +55,31 @@ function sumLoads({ totals }: LoadResult): number {
   return totals.heatingBtuh + totals.coolingTotalBtuh;
 }
 
+/** An offer, and the loads with each of its targets that has been calculated so far. */
+interface CachedOffer extends ImprovementOffer {
+  kind: ImprovementKind;
+  loadsByTargetId: Map<string, LoadResult>;
+}
+
+type ImprovementChoices = SizingPlan['improvements'];
+
 /** Uses the first target that lowers the loads: the user's, the suggested one, then the rest. */
-function evaluateImprovement(
-  kind: ImprovementKind,
-  result: CalculatedProject,
-  unitSystem: UnitSystem,
+function evaluateOffer(
+  offer: CachedOffer,
+  surveyed: CalculatedProject,
+  choices: ImprovementChoices,
 ): OfferedImprovement | UnavailableImprovement {
-  const offer = offerFactories[kind](result, unitSystem);
-  const { targetLabel, targets } = offer;
-  const { isSelected = false, targetId } = result.project.sizing.improvements?.[kind] ?? {};
+  const { kind, targetLabel, targets, loadsByTargetId } = offer;
+  const { isSelected = false, targetId } = choices?.[kind] ?? {};
   const preferredTargets = [targetId, offer.suggestedTargetId].flatMap((id) =>
     targets.filter((target) => target.id === id),
   );
   for (const target of new Set([...preferredTargets, ...targets])) {
-    const loads = calculateEditedLoads(target.apply(result.project), result);
-    if (hasLoad(sumLoads(result.loads) - sumLoads(loads))) {
+    const loads =
+      loadsByTargetId.get(target.id) ??
+      calculateEditedLoads(target.apply(surveyed.project), surveyed);
+    loadsByTargetId.set(target.id, loads);
+    if (hasLoad(sumLoads(surveyed.loads) - sumLoads(loads))) {
       return { kind, isSelected, targetLabel, targets, target, loads };
     }
   }
@@ -77,36 +87,45 @@ function evaluateImprovement(
 }
 
 /**
- * Recalculates the house once for each of `kinds`, and once for the selected ones together.
- * `unitSystem` affects only the labels.
+ * Returns a function that evaluates `kinds` for any choices. It calculates each target at most once,
+ * and the house again only for two or more selected together. `unitSystem` affects only the labels.
  */
-export function evaluateImprovements(
-  result: CalculatedProject,
+export function createImprovementEvaluator(
+  surveyed: CalculatedProject,
   unitSystem: UnitSystem,
   kinds: readonly ImprovementKind[] = improvementKinds,
-): ImprovementsEvaluation {
-  const improvements = kinds.map((kind) => evaluateImprovement(kind, result, unitSystem));
-  const offered = improvements.filter((improvement) => 'target' in improvement);
-  const selected = offered.filter((improvement) => improvement.isSelected);
-  const improvedProject = selected.reduce(
-    (project, { target }) => target.apply(project),
-    updateSizingPlan(result.project, { improvements: undefined }),
-  );
-  return {
-    offered,
-    unavailable: improvements.filter((improvement) => 'reason' in improvement),
-    improvedProject,
-    improvedLoads:
-      selected.length === 0 ? result.loads : calculateEditedLoads(improvedProject, result),
+): (choices: ImprovementChoices) => ImprovementsEvaluation {
+  const offers = kinds.map((kind): CachedOffer => ({
+    ...offerFactories[kind](surveyed, unitSystem),
+    kind,
+    loadsByTargetId: new Map(),
+  }));
+  return (choices) => {
+    const improvements = offers.map((offer) => evaluateOffer(offer, surveyed, choices));
+    const offered = improvements.filter((improvement) => 'target' in improvement);
+    const selected = offered.filter((improvement) => improvement.isSelected);
+    const improvedProject = selected.reduce(
+      (project, { target }) => target.apply(project),
+      updateSizingPlan(surveyed.project, { improvements: undefined }),
+    );
+    return {
+      offered,
+      unavailable: improvements.filter((improvement) => 'reason' in improvement),
+      improvedProject,
+      improvedLoads:
+        selected.length > 1
+          ? calculateEditedLoads(improvedProject, surveyed)
+          : (selected[0] ?? surveyed).loads,
+    };
   };
 }
 
-/** Like `evaluateImprovements`, without the cost of those that are switched off. */
+/** Evaluates only the improvements that `result.project` has switched on. */
 export function evaluateSelectedImprovements(
   result: CalculatedProject,
   unitSystem: UnitSystem,
 ): ImprovementsEvaluation {
   const { improvements } = result.project.sizing;
   const selectedKinds = improvementKinds.filter((kind) => improvements?.[kind]?.isSelected);
-  return evaluateImprovements(result, unitSystem, selectedKinds);
+  return createImprovementEvaluator(result, unitSystem, selectedKinds)(improvements);
 }

@@ -2,6 +2,7 @@ import type { CalculatedProject } from '../../calculation/calculateProject';
 import type { SeasonalInfiltration } from '../../calculation/infiltration';
 import { tightnessLabels } from '../../domain/airLeakageLabels';
 import { ductSealingLabels } from '../../domain/ductLabels';
+import { confirmInput } from '../../domain/systemEdits';
 import {
   ductSealings,
   tightnessClasses,
@@ -62,7 +63,7 @@ function createTightnessOffer(current: Tightness): ImprovementOffer {
       id: tightness,
       label: tightnessLabels[tightness].label,
       changes: [`The house goes from ${formatClass(current)} to ${formatClass(tightness)}`],
-      apply: (project) => ({ ...project, tightness }),
+      apply: (project) => confirmInput({ ...project, tightness }, 'airLeakage'),
     })),
     unavailableReason: 'The house is already very tight.',
   };
@@ -101,7 +102,7 @@ function createSealingClassOffer(ducts: Ducts, hasEnteredLoss: boolean): Improve
         `The ducts go from ${currentLabel} to ${ductSealingLabels[sealing].label.toLowerCase()}`,
         ...(hasEnteredLoss ? ['Duct losses that were typed in stay as they are'] : []),
       ],
-      apply: (project) => ({ ...project, ducts: { ...ducts, sealing } }),
+      apply: (project) => confirmInput({ ...project, ducts: { ...ducts, sealing } }, 'ducts'),
     })),
     suggestedTargetId: 'sealed',
     unavailableReason: 'The ducts are already extremely tight.',

@@ -6,6 +6,7 @@ import {
   advanceTime,
   closeAppAndOpenStorage,
   enterText,
+  getInput,
   openProject,
   openSection,
   pressControl,
@@ -91,6 +92,30 @@ describe('options', () => {
     expect(stored?.sizing.options).toEqual([heatPumpOption]);
   });
 
+  it('accepts a smaller unit entered in form order', async () => {
+    const services = await openSizing(createSizedHouse({ options: [heatPumpOption] }));
+    await pressControl('Edit capacities');
+    await enterText('Total cooling', '12000');
+    await enterText('Sensible cooling', '9000');
+    await enterText('Heating at 47°F', '13000');
+
+    const stored = await (await closeAppAndOpenStorage(services)).projects.load(HOUSE_ID);
+    expect(stored?.sizing.options[0]).toMatchObject({
+      totalCoolingBtuh: 12_000,
+      sensibleCoolingBtuh: 9000,
+      capacity47Btuh: 13_000,
+    });
+  });
+
+  it('keeps the sensible capacity when only a prefix of the total is below it', async () => {
+    const option = { ...heatPumpOption, sensibleCoolingBtuh: 20_000 };
+    await openSizing(createSizedHouse({ options: [option] }));
+    await pressControl('Edit capacities');
+    await enterText('Total cooling', '30000');
+
+    expect(getInput('Sensible cooling')).toHaveDisplayValue('20000');
+  });
+
   it('stores the option that is chosen for the report', async () => {
     const options = [heatPumpOption, furnaceAndAirConditionerOption];
     const services = await openSizing(createSizedHouse({ options }));
@@ -153,7 +178,6 @@ describe('improvements', () => {
     expect(screen.getByLabelText(/^Together\. Heating: stays at/)).toBeTruthy();
 
     await pressControl('Air sealing');
-    await advanceTime(SETTLE_DURATION_MS);
     expect(screen.getByLabelText(/^Together\. Heating: from .*\d+% less$/)).toBeTruthy();
   });
 
