@@ -73,7 +73,7 @@ export function findDraftReasons(
     project.includeAedExcursion === undefined &&
     loads.glassCurve.excursionBtuh > maxExcursionBtuh
   ) {
-    reasons.push({ id: 'glassPeak', effect: calculateGlassPeakEffect(input, loads) });
+    reasons.push({ id: 'glassPeak', effect: calculateGlassPeakEffect(loads) });
   }
   return reasons;
 }

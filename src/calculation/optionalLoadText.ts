@@ -16,13 +16,13 @@ export function describeAltitudeOption(
 
 /** States what the glass peak does to the loads, whether or not it is included. */
 export function describeGlassPeakOption(
-  { input, loads }: CalculatedProject,
+  { loads }: CalculatedProject,
   unitSystem: UnitSystem,
 ): string {
   const { excursionBtuh } = loads.glassCurve;
   if (excursionBtuh === 0)
     return 'The sunniest hour is within 30% of the daily average, so it adds nothing.';
   const excursion = formatQuantity(excursionBtuh, 'heatFlow', unitSystem);
-  const effect = describeLoadEffect(calculateGlassPeakEffect(input, loads), unitSystem);
+  const effect = describeLoadEffect(calculateGlassPeakEffect(loads), unitSystem);
   return `The sunniest hour is ${excursion} more than the daily average + 30%. Including it ${effect}.`;
 }

@@ -1,5 +1,5 @@
 import { calculateLoads, type LoadResult } from './calculateLoads';
-import type { HouseInput, LoadInput } from './loadInput';
+import type { LoadInput } from './loadInput';
 
 /** The load with an option less the load without it. */
 export interface LoadEffect {
@@ -8,8 +8,8 @@ export interface LoadEffect {
   coolingBtuh: number;
 }
 
-function recalculate(input: LoadInput, changes: Partial<HouseInput>): LoadResult {
-  return calculateLoads({ ...input, project: { ...input.project, ...changes } });
+function calculateAtElevation(input: LoadInput, elevationFt: number | undefined): LoadResult {
+  return calculateLoads({ ...input, project: { ...input.project, elevationFt } });
 }
 
 function subtractLoads(included: LoadResult, excluded: LoadResult): LoadEffect {
@@ -26,13 +26,12 @@ export function calculateAltitudeEffect(
   elevationFt: number,
 ): LoadEffect {
   return input.project.elevationFt === undefined
-    ? subtractLoads(recalculate(input, { elevationFt }), loads)
-    : subtractLoads(loads, recalculate(input, { elevationFt: undefined }));
+    ? subtractLoads(calculateAtElevation(input, elevationFt), loads)
+    : subtractLoads(loads, calculateAtElevation(input, undefined));
 }
 
-/** `loads` is the result for `input`. The effect is the excursion and the duct loss on it. */
-export function calculateGlassPeakEffect(input: LoadInput, loads: LoadResult): LoadEffect {
-  return input.project.includeAedExcursion
-    ? subtractLoads(loads, recalculate(input, { includeAedExcursion: false }))
-    : subtractLoads(recalculate(input, { includeAedExcursion: true }), loads);
+/** The effect is the excursion and the duct loss on it, whether or not `loads` includes them. */
+export function calculateGlassPeakEffect({ glassCurve, ductLosses }: LoadResult): LoadEffect {
+  const ductFraction = ductLosses.sensible.value / 100;
+  return { heatingBtuh: 0, coolingBtuh: glassCurve.excursionBtuh * (1 + ductFraction) };
 }
