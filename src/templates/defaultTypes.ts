@@ -13,6 +13,7 @@ import {
   familiesByCategory,
   isBasementWallFamily,
 } from '../domain/envelopeType';
+import type { GlazingType } from '../domain/glazingType';
 import type { Project } from '../domain/project';
 
 /** What a type is used for. `wall` is an outside wall above grade; a floor's role is its family. */
@@ -103,7 +104,12 @@ export function ensureWindowType(project: Project, createId: CreateId): EnsuredT
   if (typeId !== undefined) return { project, typeId };
 
   const construction = getDefaultConstruction(project, 'window');
-  const type = { ...createGlazingType(createId(), construction), isAssumed: true };
+  const type: GlazingType = {
+    ...createGlazingType(createId(), construction),
+    // A typical house is lived in, and bare glass throughout would oversize its cooling.
+    intShade: project.typicalHouse ? 'blinds' : 'none',
+    isAssumed: true,
+  };
   return {
     project: { ...project, glazingTypes: [...project.glazingTypes, type] },
     typeId: type.id,

@@ -31,6 +31,10 @@ describe('applyTypicalHouse', () => {
     });
   });
 
+  it('assumes blinds at the windows', () => {
+    expect(createTypicalHouse().glazingTypes).toMatchObject([{ intShade: 'blinds' }]);
+  });
+
   it('answers ducts inside the house with no loss', () => {
     expect(createTypicalHouse({ ductLocation: 'inside' })).toMatchObject({
       ducts: undefined,

@@ -57,7 +57,7 @@ export function listEstimateAssumptions(
     },
     {
       subject: 'Glass',
-      text: `About ${glassPercent} of the floor area, unshaded, spread over all four walls.`,
+      text: `About ${glassPercent} of the floor area, spread over all four walls, with blinds and no overhang.`,
     },
     { subject: 'Doors', text: 'One at the front and one at the back.' },
     ...(foundation === 'heatedBasement' ? [basement] : []),
