@@ -72,6 +72,15 @@ test('results of a block with no heating load', async ({ page }) => {
   await captureTab(page, 'Rooms', 'results-block');
 });
 
+test('the fields of input checks', async ({ page }) => {
+  await openResults(page, { ...createHouse(24), localConditions: { heatDesignF: 0 } });
+  await pressControl(page, /^Review: Winter design temperature/);
+  await captureScreen(page, 'results-review-conditions');
+  await pressControl(page, 'Done');
+  await pressControl(page, /^Review: The ducts serve more/);
+  await captureScreen(page, 'results-review-duct-areas');
+});
+
 test('results without a city', async ({ page }) => {
   await openResults(page, { ...createHouse(), cityId: undefined });
   await captureScreen(page, 'results-no-city');

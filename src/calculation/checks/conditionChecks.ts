@@ -9,7 +9,7 @@ const MIN_INDOOR_COOL_F = 74;
 const TROPIC_LATITUDE_DEG = 23.5;
 
 const PADDING_ADVICE = 'Extra margin leads to oversized equipment.';
-const setupTarget: CheckTarget = { kind: 'section', section: 'setup' };
+const conditionsTarget: CheckTarget = { kind: 'inputGroup', group: 'designConditions' };
 
 export function checkOutdoorTemperatures({ city, conditions, format }: CheckContext): InputCheck[] {
   const seasons = [
@@ -31,7 +31,7 @@ export function checkOutdoorTemperatures({ city, conditions, format }: CheckCont
       severity: 'warning',
       title,
       message: `You entered ${format(conditions[field], 'temperature')}, and the weather station has ${format(city[field], 'temperature')}. ${PADDING_ADVICE}`,
-      target: setupTarget,
+      target: conditionsTarget,
       fix: {
         label: `Use ${format(city[field], 'temperature')}`,
         apply: (project) => ({
@@ -64,7 +64,7 @@ export function checkIndoorTemperatures({ project, format }: CheckContext): Inpu
       severity: 'warning',
       title,
       message: `Loads are usually calculated for ${format(usualF, 'temperature')}, not ${format(project[field], 'temperature')}. ${PADDING_ADVICE}`,
-      target: setupTarget,
+      target: conditionsTarget,
       fix: createFieldFix(`Use ${format(usualF, 'temperature')}`, { [field]: usualF }),
     }));
 }
@@ -77,7 +77,6 @@ export function checkTropics({ conditions }: CheckContext): InputCheck[] {
       severity: 'note',
       title: 'This house is in the tropics',
       message: `The sun tables are for late summer. Glass that faces ${conditions.lat < 0 ? 'north' : 'south'} gets more sun in other months than these loads allow for.`,
-      target: setupTarget,
     },
   ];
 }

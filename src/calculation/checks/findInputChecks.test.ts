@@ -1,6 +1,7 @@
 import { publishedHouses } from '../../../test/fixtures/houses/publishedHouses';
 import { calculateValidProject } from '../../../test/support/calculateValidProject';
 import { createHouse } from '../../../test/support/createHouse';
+import { createTypicalHouse } from '../../../test/support/createTypicalHouse';
 import type { Project } from '../../domain/project';
 import { findProjectViolation } from '../../domain/projectValidation';
 import type { Room, Surface } from '../../domain/room';
@@ -79,6 +80,15 @@ describe('plausible houses', () => {
     ],
   ])('%s raises no check', (_, changes) => {
     expect(findActiveIds({ ...house, ...changes })).toEqual([]);
+  });
+
+  test('a new house with a heated basement raises no check', () => {
+    const project = createTypicalHouse(
+      { yearBuilt: 2024, foundation: 'heatedBasement', floorAreaFt2: 2800, ductLocation: 'inside' },
+      { mode: 'block' },
+    );
+    expect(calculateValidProject(project).loads.checksums.ft2PerTon).toBeGreaterThan(3000);
+    expect(findActiveIds(project)).toEqual([]);
   });
 
   test.each(Object.values(publishedHouses))(

@@ -3,11 +3,16 @@ import type { Project } from '../../domain/project';
 import type { QuantityKind } from '../../units/quantityKinds';
 import type { CalculatedProject } from '../calculateProject';
 
+/** Project inputs that are far down a long page, so that a review shows them on their own. */
+export type InputGroup = 'designConditions' | 'internalGains' | 'ducts' | 'ductArea';
+
 /** Where the user can review the input that a check is about. */
 export type CheckTarget =
-  | { kind: 'section'; section: 'setup' | 'rooms' | 'internal' | 'breakdown' }
+  | { kind: 'section'; section: 'rooms' | 'breakdown' }
+  | { kind: 'inputGroup'; group: InputGroup }
   | { kind: 'room'; roomId: string }
   | { kind: 'surface'; roomId: string; surfaceId: string }
+  | { kind: 'opening'; roomId: string; surfaceId: string; openingId: string }
   | { kind: 'envelopeType'; typeId: string }
   | { kind: 'glazingType'; typeId: string };
 
@@ -24,7 +29,8 @@ export interface InputCheck {
   severity: 'warning' | 'note';
   title: string;
   message: string;
-  target: CheckTarget;
+  /** Absent for a note that has nothing to review. */
+  target?: CheckTarget;
   fix?: CheckFix;
 }
 

@@ -45,12 +45,15 @@ export function checkGlassArea(context: CheckContext): InputCheck[] {
 }
 
 export function checkAreaPerTon(context: CheckContext): InputCheck[] {
-  const { loads, format } = context;
+  const { project, loads, format } = context;
   const { ft2PerTon } = loads.checksums;
   if (ft2PerTon === undefined || isIncomplete(context)) return [];
   const isLoadHigh = ft2PerTon < MIN_FT2_PER_TON;
+  // A basement adds floor area but little cooling load.
+  const aboveGradeFraction = getAboveGradeFloorAreaFt2(project.rooms) / loads.floorAreaFt2;
   const isLoadLow =
-    ft2PerTon > MAX_FT2_PER_TON && loads.basis.coolDeltaF >= MIN_WARM_SUMMER_DELTA_F;
+    ft2PerTon * aboveGradeFraction > MAX_FT2_PER_TON &&
+    loads.basis.coolDeltaF >= MIN_WARM_SUMMER_DELTA_F;
   if (!isLoadHigh && !isLoadLow) return [];
 
   const limit = isLoadHigh

@@ -7,7 +7,8 @@ import { createFieldFix, type CheckContext, type CheckTarget, type InputCheck } 
 const MIN_TABLE_DUCT_R_VALUE = 2;
 const MAX_TABLE_DUCT_AREA_FT2 = 3000;
 
-const internalTarget: CheckTarget = { kind: 'section', section: 'internal' };
+const gainsTarget: CheckTarget = { kind: 'inputGroup', group: 'internalGains' };
+const ductsTarget: CheckTarget = { kind: 'inputGroup', group: 'ducts' };
 
 const ductPercentNames = {
   ductLossPct: 'Duct loss',
@@ -25,7 +26,7 @@ export function checkPeopleCount({ project }: CheckContext): InputCheck[] {
       severity: 'warning',
       title: 'More people than bedrooms + 1',
       message: `The load counts ${peopleCount} people where ${usualCount} is usual. Count those who live here, not guests.`,
-      target: internalTarget,
+      target: gainsTarget,
       fix: createFieldFix(`Use ${usualCount}`, { people: undefined }),
     },
   ];
@@ -50,7 +51,7 @@ export function checkRoomGains({ project, format }: CheckContext): InputCheck[] 
         severity: 'warning',
         title: `Rooms have more ${name} than the house`,
         message: `The rooms add up to ${format(roomTotal, kind)}, so they are scaled down to the ${format(houseValue, kind)} entered for the house.`,
-        target: internalTarget,
+        target: gainsTarget,
         fix: createFieldFix(`Use ${format(roomTotal, kind)} for the house`, { [field]: roomTotal }),
       },
     ];
@@ -73,7 +74,7 @@ export function checkDuctPercentages({ project, loads, format }: CheckContext): 
         severity: 'warning',
         title: `${ductPercentNames[field]} looks like a fraction`,
         message: `It is under 1%. Did you mean ${format(likelyPct, 'percent')}?`,
-        target: internalTarget,
+        target: ductsTarget,
         fix: createFieldFix(`Use ${format(likelyPct, 'percent')}`, { [field]: likelyPct }),
       },
     ];
@@ -94,7 +95,7 @@ export function checkDuctTableLimits({ project, loads, format }: CheckContext): 
       severity: 'warning',
       title: 'Bare ducts lose more than this',
       message: `The duct tables start at ${format(MIN_TABLE_DUCT_R_VALUE, 'rValue')}, so the estimate is too low. Insulate the ducts, or enter your own percentages.`,
-      target: internalTarget,
+      target: ductsTarget,
     });
   }
   if ((ducts.servedFloorAreaFt2 ?? loads.floorAreaFt2) > MAX_TABLE_DUCT_AREA_FT2) {
@@ -103,7 +104,7 @@ export function checkDuctTableLimits({ project, loads, format }: CheckContext): 
       severity: 'warning',
       title: 'The ducts serve more than the tables cover',
       message: `The duct tables end at ${format(MAX_TABLE_DUCT_AREA_FT2, 'area')} of floor, so the estimate may be low. With several systems, enter the area that one serves.`,
-      target: internalTarget,
+      target: { kind: 'inputGroup', group: 'ductArea' },
     });
   }
   return checks;

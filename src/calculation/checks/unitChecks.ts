@@ -68,7 +68,7 @@ function findLargeCeilingHeight(room: Room): LargeDimension[] {
 }
 
 function findLargeSurfaceDimensions(room: Room, surface: Surface): LargeDimension[] {
-  const target: CheckTarget = { kind: 'surface', roomId: room.id, surfaceId: surface.id };
+  const path = { roomId: room.id, surfaceId: surface.id };
   const updateSurface = (project: Project, update: (current: Surface) => Surface): Project =>
     updateRoom(project, room.id, (current) => ({
       ...current,
@@ -84,7 +84,7 @@ function findLargeSurfaceDimensions(room: Room, surface: Surface): LargeDimensio
       ownerName: room.name,
       dimensionName: 'wall height',
       valueFt: wallHeightFt,
-      target,
+      target: { kind: 'surface', ...path },
       convert: (project) => updateSurface(project, convertWallHeight),
     });
   }
@@ -97,7 +97,7 @@ function findLargeSurfaceDimensions(room: Room, surface: Surface): LargeDimensio
       ownerName: room.name,
       dimensionName: 'opening height',
       valueFt: heightFt,
-      target,
+      target: { kind: 'opening', ...path, openingId: id },
       convert: (project) =>
         updateSurface(project, (current) => ({
           ...current,

@@ -1,20 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { findCity } from '../../catalog/cities';
 import { Card } from '../../components/Card';
 import { createChoices } from '../../components/choices';
 import { Column } from '../../components/Column';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { bindField, bindUpdate, type Editor } from '../../components/fields/editor';
-import { NumberField } from '../../components/fields/NumberField';
 import { TextField } from '../../components/fields/TextField';
 import { Grid } from '../../components/Grid';
 import { Section } from '../../components/Section';
 import { calculationModeLabels, type Project } from '../../domain/project';
-import { quantityRules } from '../../domain/quantityRules';
 import { CityField } from './CityField';
+import { DesignConditionFields } from './DesignConditionFields';
 import { FrontDirectionField } from './FrontDirectionField';
-import { LocalConditionsFields } from './LocalConditionsFields';
 import { OccupancyFields } from './OccupancyFields';
 
 const MIN_COLUMN_WIDTH = 360;
@@ -30,7 +27,6 @@ interface SetupFormProps {
 
 /** The fields of Project setup, in two columns where they fit. */
 export function SetupForm({ editor, isNew = false, typicalHouse }: SetupFormProps): ReactElement {
-  const city = findCity(editor.value.cityId);
   return (
     <Grid minItemWidth={MIN_COLUMN_WIDTH} gap="xl">
       <Column gap="xl">
@@ -65,19 +61,7 @@ export function SetupForm({ editor, isNew = false, typicalHouse }: SetupFormProp
         <Section title="Design conditions">
           <Card>
             <CityField editor={editor} />
-            <Grid>
-              <NumberField
-                label="Indoor heating"
-                rule={quantityRules.temperature}
-                {...bindField(editor, 'indoorHeatF')}
-              />
-              <NumberField
-                label="Indoor cooling"
-                rule={quantityRules.temperature}
-                {...bindField(editor, 'indoorCoolF')}
-              />
-            </Grid>
-            {city && <LocalConditionsFields editor={editor} city={city} />}
+            <DesignConditionFields editor={editor} />
           </Card>
         </Section>
       </Column>

@@ -47,7 +47,13 @@ export function InputChecksSection({
               onPress={() => applyEdit((project) => fix.apply(project, createId))}
             />
           )}
-          <Chip label="Review" spokenLabel={`Review: ${title}`} onPress={() => onReview(target)} />
+          {target && (
+            <Chip
+              label="Review"
+              spokenLabel={`Review: ${title}`}
+              onPress={() => onReview(target)}
+            />
+          )}
           <Chip
             label="Dismiss"
             spokenLabel={`Dismiss: ${title}`}

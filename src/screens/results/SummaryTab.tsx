@@ -22,8 +22,6 @@ import { TotalsSection } from './TotalsSection';
 
 const MIN_COLUMN_WIDTH = 350;
 
-const sectionRoutes = { setup: 'Setup', rooms: 'Rooms', internal: 'Systems' } as const;
-
 interface SummaryTabProps {
   result: CalculatedProject;
   onShowBreakdown: () => void;
@@ -45,13 +43,21 @@ export function SummaryTab({ result, onShowBreakdown }: SummaryTabProps): ReactE
           roomId: target.roomId,
           surfaceId: target.surfaceId,
         });
+      case 'opening':
+        return navigation.navigate('Opening', {
+          roomId: target.roomId,
+          surfaceId: target.surfaceId,
+          openingId: target.openingId,
+        });
+      case 'inputGroup':
+        return navigation.navigate('InputReview', { group: target.group });
       case 'envelopeType':
         return navigation.navigate('EnvelopeType', { typeId: target.typeId });
       case 'glazingType':
         return navigation.navigate('GlazingType', { typeId: target.typeId });
       case 'section':
         if (target.section === 'breakdown') return onShowBreakdown();
-        return navigation.navigate(sectionRoutes[target.section]);
+        return navigation.navigate('Rooms');
     }
   }
 

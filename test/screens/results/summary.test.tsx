@@ -2,9 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { calculateLoads } from '../../../src/calculation/calculateLoads';
 import type { Project } from '../../../src/domain/project';
+import { localConditionLabels } from '../../../src/reports/designConditionRows';
+import { CALCULATION_DEBOUNCE_MS } from '../../../src/store/openProjectStore';
 import { createCheckHouse } from '../../support/createCheckHouse';
 import { createHouse } from '../../support/createHouse';
 import {
+  advanceTime,
+  enterText,
   getInput,
   openProject,
   openSection,
@@ -95,6 +99,47 @@ describe('an input check', () => {
     await pressControl(/^Review: The U-factor of Frame wall/);
 
     expect(getInput('U-factor')).toHaveDisplayValue('1.9');
+  });
+
+  it.each<[string, Partial<Project>, string, string]>([
+    [PEOPLE_CHECK, { people: 9 }, 'People', '9'],
+    ['Indoor cooling temperature is low', { indoorCoolF: 68 }, 'Indoor cooling', '68'],
+    [
+      'Winter design temperature looks padded',
+      { localConditions: { heatDesignF: 0 } },
+      localConditionLabels.heatDesignF,
+      '0',
+    ],
+    ['Duct loss looks like a fraction', { ducts: undefined, ductLossPct: 0.2 }, 'Duct loss', '0.2'],
+  ])('leads from "%s" to its field', async (title, changes, label, expectedText) => {
+    await renderResults({ ...createHouse(), ...changes }, 'Summary');
+    await pressControl(`Review: ${title}`);
+
+    expect(getInput(label)).toHaveDisplayValue(expectedText);
+  });
+
+  it('leads to the form of an opening', async () => {
+    const house = createHouse(1);
+    const room = house.rooms[0]!;
+    const size = { widthFt: 24, heightFt: 24, areaFt2: 576 };
+    const openings = [{ id: 'large', typeId: 'window', count: 1, ...size }];
+    const surfaces = [{ ...room.surfaces[0]!, grossAreaFt2: 900, openings }];
+    await renderResults({ ...house, rooms: [{ ...room, surfaces }] }, 'Summary');
+    await pressControl(/^Review: Check the opening height/);
+
+    expect(screen.getByDisplayValue(/^24.* × 24/)).toBeOnTheScreen();
+  });
+
+  it('is resolved by a field that its own page keeps under More detail', async () => {
+    const title = 'The ducts serve more than the tables cover';
+    await renderResults(createHouse(24), 'Summary');
+    await pressControl(`Review: ${title}`);
+    await enterText('Floor area served', '2000');
+    await pressControl('Done');
+    await advanceTime(CALCULATION_DEBOUNCE_MS);
+
+    expect(screen.getByLabelText(/^Cooling airflow:/)).toBeOnTheScreen();
+    expect(screen.queryByText(title)).toBeNull();
   });
 
   it('stays dismissed after a relaunch', async () => {
