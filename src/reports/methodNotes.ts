@@ -7,6 +7,9 @@ export interface MethodNote {
 export const METHOD_STATEMENT =
   'Loads follow an abridged residential method based on ACCA Manual J, 8th edition. Loadstead is not approved by ACCA.';
 
+/** The largest error of each total over the published houses, rounded up. */
+export const statedErrorsPct = { heating: 3, sensible: 6, latent: 13 };
+
 /** The "Method and limits" text of the app and its reports. It reads the same in IP and SI. */
 export const methodNotes: readonly MethodNote[] = [
   {
@@ -53,7 +56,7 @@ export const methodNotes: readonly MethodNote[] = [
   {
     title: 'Accuracy and limits',
     paragraphs: [
-      'On four worked examples from Manual J, heating is within 3% of the published total and sensible cooling within 6%. Latent cooling, a much smaller load, is within 13%. A real house depends far more on how well it was measured, above all its air leakage and ducts.',
+      `On four worked examples from Manual J, heating is within ${statedErrorsPct.heating}% of the published total and sensible cooling within ${statedErrorsPct.sensible}%. Latent cooling, a much smaller load, is within ${statedErrorsPct.latent}%. A real house depends far more on how well it was measured, above all its air leakage and ducts.`,
       'The method is for houses and apartments of up to three stories, not for commercial buildings, pools or sunrooms. Moisture figures assume ordinary indoor conditions at 50% relative humidity, whatever the indoor temperature. In the tropics, glass that faces the equator can get more sun than the tables show.',
       `${METHOD_STATEMENT} Its Manual J figures come from NREL’s OpenStudio-HPXML, not from the book. Ask the code office whether it accepts this report.`,
     ],
