@@ -85,7 +85,7 @@ const inputUnits: Record<QuantityKind, readonly InputUnit[]> = {
     defineUnit(latitude.IP, 'n °n north °north'),
     defineUnit(scaleUnit(latitude.IP, '°S', -1), 's south °south'),
   ],
-  percent: defineDisplayUnits('percent', 'percent pct'),
+  percent: defineDisplayUnits('percent', 'percent pct afue %afue'),
   ratio: [...defineDisplayUnits('ratio'), defineUnit({ label: '%', scale: 0.01 }, 'percent')],
   count: defineDisplayUnits('count'),
   year: defineDisplayUnits('year'),

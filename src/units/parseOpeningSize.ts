@@ -24,6 +24,10 @@ const MIN_MILLIMETER_SIDE = 250;
 const TRADE_CODE = /^\d{4,6}$/;
 /** Feet, then inches: `6/8` or `6-8`. */
 const TRADE_SIDE = /^([1-9]\d?)[/-](1[01]|\d)$/;
+/** Two trade sides with only a space between them: `2/8 6/8`. */
+const SPACED_TRADE_SIDES = /^(\d+[/-]\d+) (\d+[/-]\d+)$/;
+/** Sides marked as width and height: `36″W × 60″H`. */
+const LABELED_SIDES = /^(.+?) ?W×(.+?) ?H$/i;
 
 const sizePrompts: Record<UnitSystem, string> = {
   IP: 'Enter width × height, such as 3 × 5, 36″ × 60″ or 3068',
@@ -35,7 +39,9 @@ export function parseOpeningSize(text: string, unitSystem: UnitSystem): ParsedOp
   const lengthFailure = checkInputLength(text, sizePrompts[unitSystem]);
   if (lengthFailure) return lengthFailure;
 
-  const normalizedText = normalizeInput(text);
+  const normalizedText = normalizeInput(text)
+    .replace(SPACED_TRADE_SIDES, '$1×$2')
+    .replace(LABELED_SIDES, '$1×$2');
   try {
     const { widthFt, heightFt } = TRADE_CODE.test(normalizedText)
       ? parseTradeCode(normalizedText, unitSystem)

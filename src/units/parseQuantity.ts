@@ -19,8 +19,11 @@ const additiveKinds: readonly QuantityKind[] = [
   'airflow',
 ];
 const RESISTANCE = new RegExp(`^(RSI|R)[ =-]*(${NUMBER_PATTERN}) ?(IP)?$`, 'i');
-/** Splits at the last minus between rectangles (`12×14 - 3×4`), not at the hyphen of `12′-6″`. */
-const RECTANGLE_DIFFERENCE = /^(.+×.*[^×′ ]) ?- ?(?!\d+\/)([^×]+×[^×]+)$/;
+/**
+ * Splits at the last minus between rectangles (`12×14 - 3×4`). After a foot mark, a hyphen is a
+ * minus only when feet follow it: in `14′-3′`, but not in `14′-3″`.
+ */
+const RECTANGLE_DIFFERENCE = /^(.+×.*(?:[^×′ ]|′(?= ?- ?[\d.,]+ ?′))) ?- ?(?!\d+\/)([^×]+×[^×]+)$/;
 
 /**
  * Parses typed `text` to a value in the stored IP unit of `kind`. A bare number is in the display
