@@ -7,9 +7,9 @@ import type { LineItemText } from '../lineItemText';
 import type { RoomRow } from '../roomsTable';
 import { renderDetailedName } from './annotations';
 
-/** The column headings carry the unit, so each cell ends with the bare result. */
+/** Drops the unit, which the column heading carries, and keeps the result on a line with "=". */
 function formatCell(item: LineItemText | undefined): string | undefined {
-  return item?.arithmetic.slice(0, item.arithmetic.lastIndexOf(' '));
+  return item?.arithmetic.slice(0, item.arithmetic.lastIndexOf(' ')).replace('= ', '=\u00a0');
 }
 
 function createItemRow(item: LineItemText, coolingItem?: LineItemText): TableRow {

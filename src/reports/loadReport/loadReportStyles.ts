@@ -39,6 +39,7 @@ export const loadReportStyles = `
 .table-note { margin-top: 6px; }
 .detail { font-weight: 500; color: ${colors.secondaryText}; }
 .room-heading { margin-top: 22px; font-size: 14px; }
+.room-heading .detail { margin-left: 8px; }
 .room-table { margin-top: 6px; }
 .room-table table { font-size: 10.5px; }
 .room-table td, .room-table th { padding-top: 2px; padding-bottom: 2px; }

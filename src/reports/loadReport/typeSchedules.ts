@@ -55,6 +55,7 @@ function createEnvelopeRow(type: EnvelopeType, unitSystem: UnitSystem): TableRow
 
 function describeShading(type: GlazingType, unitSystem: UnitSystem): HtmlContent {
   const { intShade, extShade, intShadeColor = DEFAULT_SHADE_COLOR } = type;
+  const glassClass = type.glassClass ?? estimateGlassClass(type.uFactor, type.shgc);
   const hasInsideShade = intShade !== 'none';
   const color = hasInsideShade ? `, ${shadeColorLabels[intShadeColor].toLowerCase()}` : '';
   const outside =
@@ -65,9 +66,7 @@ function describeShading(type: GlazingType, unitSystem: UnitSystem): HtmlContent
     describeOptionalQuantity('Overhang', type.overhangDepthFt, 'length', unitSystem),
     describeOptionalQuantity('Gap above glass', type.overhangHeightFt, 'length', unitSystem),
     describeOptionalQuantity('Glass height', type.windowHeightFt, 'length', unitSystem),
-    // The class of the glass affects only the factor of an inside shade.
-    hasInsideShade &&
-      glassClassLabels[type.glassClass ?? estimateGlassClass(type.uFactor, type.shgc)],
+    hasInsideShade && `Shade factor for ${glassClassLabels[glassClass].toLowerCase()}`,
   ];
   return [
     `Inside: ${internalShadeLabels[intShade]}${color} · Outside: ${outside}`,
