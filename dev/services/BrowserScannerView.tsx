@@ -2,13 +2,14 @@ import { useEffect, useEffectEvent, useState, type CSSProperties, type ReactElem
 
 import type { ScannerViewProps } from '../../src/services/BarcodeScanner';
 import { darkColors } from '../../src/theme/colors';
-import { hasPreviewFlag } from './previewFlags';
+import { hasPreviewFlag, throwIfFailing } from './previewFlags';
 
 /** Longer than a pause between keystrokes, so that a partly typed code does not repeat. */
 const FRAME_INTERVAL_MS = 400;
 
 /** Stands in for the camera: the text typed or pasted into it is scanned in every frame. */
 export function BrowserScannerView(props: ScannerViewProps): ReactElement {
+  throwIfFailing('render');
   const [code, setCode] = useState('');
   const emitScan = useEffectEvent(props.onScan);
   const emitMountError = useEffectEvent(props.onMountError);

@@ -1,5 +1,8 @@
-/** The operations that `?fail=` makes fail. `newer` opens a database from a later release. */
-export type FailureName = 'open' | 'newer' | 'write' | 'print' | 'share';
+/**
+ * The operations that `?fail=` makes fail. `newer` opens a database from a later release, and
+ * `render` throws while the barcode scanner renders.
+ */
+export type FailureName = 'open' | 'newer' | 'write' | 'print' | 'share' | 'render';
 
 type PreviewFlag =
   | `fail=${FailureName}`

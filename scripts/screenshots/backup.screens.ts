@@ -79,6 +79,38 @@ test('backup and restore', async ({ browser, page }) => {
   await captureScreen(page, 'backup-imported');
 });
 
+test('import progress', async ({ page }) => {
+  await launchApp(page, { projects: [house, cottage], company });
+  await pressControl(page, 'Settings');
+  await pressControl(page, /^Back up,/);
+  const backup = await downloadFile(page, 'Save to files');
+  await page.evaluate(() => {
+    const { arrayBuffer } = Blob.prototype;
+    Blob.prototype.arrayBuffer = async function readSlowly() {
+      await new Promise((resolve) => setTimeout(resolve, 500));
+      return arrayBuffer.call(this);
+    };
+  });
+  await pickFile(page, /^Restore,/, backup);
+  await captureScreen(page, 'backup-checking');
+  await getControl(page, 'Cancel').waitFor();
+  await pressControl(page, 'Restore');
+  await page.getByText('33%').waitFor();
+  await captureScreen(page, 'backup-importing');
+});
+
+test('rendering error', async ({ context }) => {
+  // React logs the error, which would fail a test of the `page` fixture.
+  const page = await context.newPage();
+  await launchApp(page, undefined, ['fail=render']);
+  await pressControl(page, 'Equipment');
+  await pressControl(page, 'Add');
+  await pressControl(page, 'Scan barcode');
+  await captureScreen(page, 'recovery-render');
+  await pressControl(page, 'Back up');
+  await captureScreen(page, 'recovery-render-backup');
+});
+
 for (const failure of ['newer', 'open']) {
   test(`startup failure: ${failure}`, async ({ page }) => {
     await launchApp(page, undefined, [`fail=${failure}`]);
