@@ -20,6 +20,8 @@ import { useLayout } from '../../theme/useLayout';
 import { ProjectGrid } from './ProjectGrid';
 
 const MIN_SEARCH_WIDTH = 170;
+/** Without a basis, Yoga gives a control whose segments grow the whole row. */
+const sortWidths = { tablet: 220, phone: 140 };
 
 const sortChoices: Choice<ProjectSort>[] = [
   { value: 'recent', label: 'Recent' },
@@ -30,6 +32,7 @@ const sortChoices: Choice<ProjectSort>[] = [
 export function ProjectBrowser(): ReactElement {
   const { isTablet, gutter } = useLayout();
   const { fontScale } = useTheme();
+  const sortWidth = isTablet ? sortWidths.tablet : sortWidths.phone * fontScale;
   const [search, setSearch] = useState('');
   const [sort, setSort] = useState<ProjectSort>('recent');
   const projects = usePagedQuery(
@@ -59,7 +62,7 @@ export function ProjectBrowser(): ReactElement {
           choices={sortChoices}
           value={sort}
           onChange={setSort}
-          style={isTablet ? styles.tabletSort : styles.phoneSort}
+          style={[{ flexBasis: sortWidth }, !isTablet && styles.phoneSort]}
         />
       </Row>
       {projects.status === 'loading' && <LoadingState label="Loading projects" />}
@@ -89,6 +92,5 @@ export function ProjectBrowser(): ReactElement {
 const styles = StyleSheet.create({
   toolbar: { paddingBottom: spacing.sm },
   search: { flexGrow: 100 },
-  tabletSort: { minWidth: 220 },
-  phoneSort: { flexGrow: 1, minWidth: 140 },
+  phoneSort: { flexGrow: 1 },
 });
