@@ -7,6 +7,7 @@ import { formatDuctLocation } from '../domain/ductLabels';
 import { getPeopleCount, type LocalConditions } from '../domain/project';
 import { formatNumber, formatQuantity } from '../units/formatQuantity';
 import type { QuantityKind, UnitSystem } from '../units/quantityKinds';
+import { roundToDecimals } from '../units/rounding';
 
 export interface ConditionRow {
   label: string;
@@ -99,7 +100,7 @@ export function createHouseFigureRows(
   });
   const createDuctRow = (label: string, loss: DuctLoss): ConditionRow => ({
     label,
-    value: format(loss.value, loss.kind),
+    value: format(roundToDecimals(loss.value, loss.kind === 'percent' ? 1 : 0), loss.kind),
     note: ductNotes[loss.source],
   });
   const heatingSupplyDeltaF = project.heatingSupplyDeltaF ?? DEFAULT_HEATING_SUPPLY_DELTA_F;

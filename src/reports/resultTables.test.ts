@@ -173,6 +173,15 @@ describe('summary rows', () => {
     });
   });
 
+  test('a duct percentage keeps its tenth', () => {
+    const ductResult = calculateValidProject(
+      createCheckHouse({ project: { ductHeatingPct: 21.512 } }),
+    );
+    expect(createHouseFigureRows(ductResult, 'IP')).toContainEqual(
+      expect.objectContaining({ label: 'Duct loss, heating', value: '21.5%' }),
+    );
+  });
+
   test('checksums are per floor area and per ton', () => {
     expect(createChecksumRows(result.loads, 'IP').map((row) => row.value)).toEqual([
       '150 ft²',
