@@ -39,11 +39,11 @@ export function CoolingCapacityFields({ editor, site }: CoolingCapacityFieldsPro
         <Grid>
           <CapacityField
             label={fitSubjectLabels.totalCooling}
-            help="Clears a sensible figure above it"
             {...bindUpdate(editor, 'totalCoolingBtuh', setTotalCooling)}
           />
           <CapacityField
             label={fitSubjectLabels.sensibleCooling}
+            help="Cleared if the total drops below it"
             {...bindField(editor, 'sensibleCoolingBtuh')}
           />
         </Grid>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { findHeatPumpCurve, ratingTemperaturesF } from '../../calculation/sizing/heatPumpBalance';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { bindField, bindUpdate, type Editor } from '../../components/fields/editor';
 import { Grid } from '../../components/Grid';
@@ -23,10 +24,13 @@ export function HeatPumpCapacityFields({
   return (
     <Section title="Heat pump heating capacity">
       <Card>
+        <AppText variant="bodySmall" color="secondaryText">
+          Use the maker’s maximum output at each temperature. A colder figure is cleared if the
+          first drops below it.
+        </AppText>
         <Grid>
           <CapacityField
             label={formatLabel(ratingTemperaturesF.mild)}
-            help="Clears a colder figure above it"
             {...bindUpdate(editor, 'capacity47Btuh', setCapacity47)}
           />
           <CapacityField
