@@ -9,7 +9,7 @@ import {
   type LoadEffect,
 } from './optionalLoads';
 
-export const MAX_UNASKED_ELEVATION_FT = 2500;
+const MAX_UNASKED_ELEVATION_FT = 2500;
 /** Of the sensible load. */
 const MAX_UNASKED_GLASS_PEAK_FRACTION = 0.05;
 

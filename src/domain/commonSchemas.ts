@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 200;
-export const MAX_TEXT_LENGTH = 4000;
+const MAX_TEXT_LENGTH = 4000;
 
 /** Returns a new unique id. Pure functions receive it as a parameter. */
 export type CreateId = () => string;

@@ -17,7 +17,7 @@ export const ductSpaces = [
 ] as const;
 export type DuctSpace = (typeof ductSpaces)[number];
 
-export const ductLayouts = ['trunk', 'radial', 'radialAbridged'] as const;
+const ductLayouts = ['trunk', 'radial', 'radialAbridged'] as const;
 export type DuctLayout = (typeof ductLayouts)[number];
 
 export const ductSpaceLabels: Record<DuctSpace, OptionLabel> = {

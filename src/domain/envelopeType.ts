@@ -6,7 +6,7 @@ import { createQuantitySchema, quantityRules } from './quantityRules';
 export const envelopeCategories = ['wall', 'roof', 'ceiling', 'floor', 'door'] as const;
 export type EnvelopeCategory = (typeof envelopeCategories)[number];
 
-export const basementWallFamilies = [
+const basementWallFamilies = [
   'basementBlockOpenCore',
   'basementBlockFilledCore',
   'basementConcrete',

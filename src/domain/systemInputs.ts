@@ -47,7 +47,7 @@ export const suggestedInputs = {
   heatPumpSupplyDeltaF: 35,
 } as const;
 
-export const ductsSchema = z.object({
+const ductsSchema = z.object({
   location: z.enum(ductLocations),
   rValue: createQuantitySchema(quantityRules.ductRValue),
   sealing: z.enum(ductSealings),

@@ -29,7 +29,7 @@ import {
 } from './quickEstimate';
 
 /** `inside` is ducts within the conditioned space, or no ducts. */
-export const typicalDuctLocations = [
+const typicalDuctLocations = [
   'attic130Trunk',
   'openCrawlspaceTrunk',
   'closedCrawlspace',

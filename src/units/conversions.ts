@@ -2,7 +2,7 @@ import type { QuantityKind, UnitSystem } from './quantityKinds';
 
 export const INCHES_PER_FOOT = 12;
 export const BTUH_PER_TON = 12_000;
-export const METERS_PER_FOOT = 0.3048;
+const METERS_PER_FOOT = 0.3048;
 
 const SECONDS_PER_HOUR = 3600;
 /** International Table Btu. */

@@ -1,7 +1,7 @@
 import type { InvalidInput } from './inputError';
 
 /** Bounds the work of every pattern in the parsers. */
-export const MAX_INPUT_LENGTH = 200;
+const MAX_INPUT_LENGTH = 200;
 
 const fractionsByCharacter: Record<string, string> = {
   '½': '1/2',

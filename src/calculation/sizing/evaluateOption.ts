@@ -51,7 +51,7 @@ function createFit(
   return { ...basis, status: locateCapacity(capacityBtuh, range), capacityBtuh };
 }
 
-export function findLatentCapacityBtuh(option: Partial<EquipmentOption>): number | undefined {
+function findLatentCapacityBtuh(option: Partial<EquipmentOption>): number | undefined {
   const { totalCoolingBtuh, sensibleCoolingBtuh } = option;
   if (totalCoolingBtuh === undefined || sensibleCoolingBtuh === undefined) return undefined;
   return totalCoolingBtuh - sensibleCoolingBtuh;

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { DEFAULT_WINDOW_HEIGHT_FT } from '../../calculation/solar';
+import {
+  DEFAULT_SCREEN_TYPE,
+  DEFAULT_SHADE_COLOR,
+  DEFAULT_WINDOW_HEIGHT_FT,
+} from '../../calculation/solar';
 import { estimateGlassClass } from '../../catalog/loadTables';
 import { createChoices } from '../../components/choices';
 import { Disclosure } from '../../components/Disclosure';
@@ -33,7 +37,7 @@ export function ShadingDetails({ editor }: { editor: Editor<GlazingTypeDraft> })
           help="The side that faces the glass. Lighter colors reflect more sun."
           choices={createChoices(shadeColors, shadeColorLabels)}
           {...bindField(editor, 'intShadeColor')}
-          value={type.intShadeColor ?? 'medium'}
+          value={type.intShadeColor ?? DEFAULT_SHADE_COLOR}
         />
       )}
       {type.extShade === 'screen' && (
@@ -42,7 +46,7 @@ export function ShadingDetails({ editor }: { editor: Editor<GlazingTypeDraft> })
           help="A half screen covers one sash. A solar screen is a dense mesh that blocks sun."
           choices={createChoices(screenTypes, screenTypeLabels)}
           {...bindField(editor, 'screenType')}
-          value={type.screenType ?? 'insectOutdoor'}
+          value={type.screenType ?? DEFAULT_SCREEN_TYPE}
         />
       )}
       <SelectField
