@@ -3,7 +3,8 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorRole, Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
-import { fontFamilies, getTextStyle, type FontWeight, type TextVariant } from '../theme/typography';
+import type { FontWeight, TextVariant } from '../theme/typography';
+import { getAppearanceStyle } from './textStyles';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -39,21 +40,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, fontScale } = useTheme();
-  const textStyle = getTextStyle(variant, Math.min(fontScale, maxScale));
-  const textColor = tone
-    ? colors.tones[tone].text
-    : colors[color ?? defaultColors[variant] ?? 'text'];
-  return (
-    <Text
-      {...textProps}
-      allowFontScaling={false}
-      style={[
-        textStyle,
-        { color: textColor, textAlign: align },
-        weight && { fontFamily: fontFamilies[weight] },
-        isTabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ]}
-    />
-  );
+  const textStyle = getAppearanceStyle({
+    variant,
+    fontScale: Math.min(fontScale, maxScale),
+    color: tone ? colors.tones[tone].text : colors[color ?? defaultColors[variant] ?? 'text'],
+    weight,
+    align,
+    isTabular,
+  });
+  return <Text {...textProps} allowFontScaling={false} style={[textStyle, style]} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { gapStyles, type Gap } from './gapStyles';
 
@@ -10,5 +10,7 @@ interface ColumnProps extends ViewProps {
 }
 
 export function Column({ gap, fills = false, style, ...viewProps }: ColumnProps): ReactElement {
-  return <View {...viewProps} style={[gap && gapStyles[gap], fills && { flex: 1 }, style]} />;
+  return <View {...viewProps} style={[gap && gapStyles[gap], fills && styles.fills, style]} />;
 }
+
+const styles = StyleSheet.create({ fills: { flex: 1 } });

@@ -48,7 +48,7 @@ export function SegmentedControl<Value>({
               variant="bodySmall"
               weight="bold"
               align="center"
-              maxScale={1.5}
+              maxScale={choices.length > 3 ? 1.2 : 1.5}
               color={isSelected ? 'onPanel' : 'secondaryText'}
             >
               {choice.label}

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { envelopeTypeSchema } from './envelopeType';
 import { glazingTypeSchema } from './glazingType';
-import { projectFieldsSchema, type Project } from './project';
+import { projectFieldsSchema, projectSchema, type Project } from './project';
 import { roomSchema, type Room } from './room';
 
 export const MAX_ROOM_COUNT = 500;
@@ -15,7 +15,7 @@ function findSchemaViolation<T>(schema: z.ZodType, records: readonly T[]): strin
   return undefined;
 }
 
-function getChangedRecords<T>(records: readonly T[], previous: readonly T[] = []): readonly T[] {
+function getChangedRecords<T>(records: readonly T[], previous: readonly T[]): readonly T[] {
   const unchanged = new Set(previous);
   return records.filter((record) => !unchanged.has(record));
 }
@@ -47,6 +47,20 @@ function hasRepeatedId(project: Project): boolean {
   return recordLists.some((records) => new Set(records.map(({ id }) => id)).size < records.length);
 }
 
+function findSizeViolation(project: Project): string | undefined {
+  const isTooLarge = project.rooms.length > MAX_ROOM_COUNT;
+  return isTooLarge ? `A project holds at most ${MAX_ROOM_COUNT} rooms` : undefined;
+}
+
+/** Checks what `projectSchema` cannot: the size, references and ids of the whole project. */
+export function findIntegrityViolation(project: Project): string | undefined {
+  return (
+    findSizeViolation(project) ??
+    findReferenceViolation(project, project.rooms) ??
+    (hasRepeatedId(project) ? 'Two records in this project share an id' : undefined)
+  );
+}
+
 /**
  * Returns the user's message for the first rule that `project` breaks, or undefined.
  *
@@ -54,25 +68,25 @@ function hasRepeatedId(project: Project): boolean {
  * checked again, so the cost of a keystroke does not grow with the house.
  */
 export function findProjectViolation(project: Project, previous?: Project): string | undefined {
-  if (project.rooms.length > MAX_ROOM_COUNT) {
-    return `A project holds at most ${MAX_ROOM_COUNT} rooms`;
+  if (!previous) {
+    return findSchemaViolation(projectSchema, [project]) ?? findIntegrityViolation(project);
   }
-  const changedRooms = getChangedRecords(project.rooms, previous?.rooms);
+  const { envelopeTypes, glazingTypes, rooms } = project;
+  const changedRooms = getChangedRecords(rooms, previous.rooms);
   const hasSameTypes =
-    project.envelopeTypes === previous?.envelopeTypes &&
-    project.glazingTypes === previous.glazingTypes;
+    envelopeTypes === previous.envelopeTypes && glazingTypes === previous.glazingTypes;
   return (
+    findSizeViolation(project) ??
     findSchemaViolation(projectFieldsSchema, [project]) ??
     findSchemaViolation(
       envelopeTypeSchema,
-      getChangedRecords(project.envelopeTypes, previous?.envelopeTypes),
+      getChangedRecords(envelopeTypes, previous.envelopeTypes),
     ) ??
     findSchemaViolation(
       glazingTypeSchema,
-      getChangedRecords(project.glazingTypes, previous?.glazingTypes),
+      getChangedRecords(glazingTypes, previous.glazingTypes),
     ) ??
     findSchemaViolation(roomSchema, changedRooms) ??
-    findReferenceViolation(project, hasSameTypes ? changedRooms : project.rooms) ??
-    (!previous && hasRepeatedId(project) ? 'Two records in this project share an id' : undefined)
+    findReferenceViolation(project, hasSameTypes ? changedRooms : rooms)
   );
 }

@@ -1,19 +1,22 @@
 import { equipmentSchema, type Equipment } from '../domain/equipment';
 import { projectSchema, type Project } from '../domain/project';
-import { findProjectViolation } from '../domain/projectValidation';
+import { findIntegrityViolation, findProjectViolation } from '../domain/projectValidation';
+
+function throwViolation(project: Project, violation: string | undefined): void {
+  if (violation === undefined) return;
+  throw new TypeError(`Project ${project.id} is invalid: ${violation}`);
+}
 
 /** Throws unless `value` is a project with valid fields, unique ids and resolvable references. */
 export function parseProject(value: unknown): Project {
   const project = projectSchema.parse(value);
-  assertValidProject(project);
+  throwViolation(project, findIntegrityViolation(project));
   return project;
 }
 
 /** Records that `project` shares with the valid `previous` are not checked again. */
 export function assertValidProject(project: Project, previous?: Project): void {
-  const violation = findProjectViolation(project, previous);
-  if (violation !== undefined)
-    throw new TypeError(`Project ${project.id} is invalid: ${violation}`);
+  throwViolation(project, findProjectViolation(project, previous));
 }
 
 /** Throws unless `value` is a unit with valid fields and unique maintenance entry ids. */

@@ -8,6 +8,7 @@ import type {
   OpenProjectState,
   OpenProjectStore,
 } from './openProjectStore';
+import { useDeferredWhileTyping } from './useDeferredWhileTyping';
 import { useRequiredContext } from './useRequiredContext';
 
 export const OpenProjectContext = createContext<OpenProjectStore | undefined>(undefined);
@@ -25,8 +26,10 @@ const ignoreChanges = () => (): void => undefined;
 export function useOpenProject<T>(select: (state: OpenProjectState) => T): T {
   const store = useOpenProjectStore();
   const isFocused = useIsFocused();
-  return useSyncExternalStore(isFocused ? store.subscribe : ignoreChanges, () =>
-    select(store.getState()),
+  const subscribe = isFocused ? store.subscribe : ignoreChanges;
+  return useDeferredWhileTyping(
+    useSyncExternalStore(subscribe, () => select(store.getState())),
+    useSyncExternalStore(subscribe, () => store.getState().history.typingId !== undefined),
   );
 }
 

@@ -17,6 +17,8 @@ import {
 import type { AppStores } from './startApp';
 
 export const CALCULATION_DEBOUNCE_MS = 300;
+/** Lets a keystroke paint before its write begins. */
+const TYPING_SAVE_DELAY_MS = 80;
 
 export type LiveResult = ProjectResult | { status: 'failed' };
 
@@ -77,7 +79,7 @@ export function createOpenProjectStore(
       if (history === previousHistory) return;
       const project = { ...history.present, updatedAt: createNextTimestamp(previous.updatedAt) };
       set({ project, history });
-      projectSaver.queueSave(project, previous);
+      projectSaver.queueSave(project, previous, history.typingId ? TYPING_SAVE_DELAY_MS : 0);
       clearTimeout(calculationTimer);
       calculationTimer = setTimeout(calculateNow, CALCULATION_DEBOUNCE_MS);
     }

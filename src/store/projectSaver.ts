@@ -11,7 +11,7 @@ import type { SaveQueue } from './saveQueue';
 export interface ProjectSaver {
   load(id: string): Promise<Project | undefined>;
   /** Queues the write of `project`, which an edit made from `previous`. */
-  queueSave(project: Project, previous: Project): void;
+  queueSave(project: Project, previous: Project, delayMs: number): void;
   /** Caches the totals that the project's card shows. */
   cacheTotals(project: Project, result: ProjectResult): Promise<void>;
   delete(id: string, linkedEquipment: LinkedEquipmentAction): Promise<void>;
@@ -29,15 +29,16 @@ export function createProjectSaver(repository: ProjectRepository, queue: SaveQue
   return {
     load: async (id) => unsaved.get(id)?.latest ?? repository.load(id),
 
-    queueSave(project, previous) {
+    queueSave(project, previous, delayMs) {
       const entry = unsaved.get(project.id) ?? { latest: project, stored: previous };
       entry.latest = project;
       unsaved.set(project.id, entry);
-      queue.getState().enqueue(project.id, async () => {
+      async function writeProject(): Promise<void> {
         await repository.save(project, entry.stored);
         entry.stored = project;
         if (entry.latest === project) unsaved.delete(project.id);
-      });
+      }
+      queue.getState().enqueue(project.id, writeProject, delayMs);
     },
 
     async cacheTotals(project, result) {

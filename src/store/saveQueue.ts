@@ -7,8 +7,8 @@ type Write = () => Promise<void>;
 interface SaveQueueState {
   /** True while a write has failed and waits for `flush`. */
   hasFailed: boolean;
-  /** Queues `write` in place of any waiting write with the same `key`. */
-  enqueue: (key: string, write: Write) => void;
+  /** Queues `write` in place of any waiting write with the same `key`, to start in `delayMs`. */
+  enqueue: (key: string, write: Write, delayMs?: number) => void;
   cancel: (key: string) => void;
   /** Runs every waiting write, failed ones included. Resolves with whether all succeeded. */
   flush: () => Promise<boolean>;
@@ -45,9 +45,10 @@ export function createSaveQueue(errorReporter: ErrorReporter): SaveQueue {
     return {
       hasFailed: false,
       flush,
-      enqueue: (key, write) => {
+      enqueue: (key, write, delayMs = 0) => {
         writes.set(key, write);
-        void flush();
+        if (delayMs > 0) setTimeout(flush, delayMs);
+        else void flush();
       },
       cancel: (key) => {
         writes.delete(key);

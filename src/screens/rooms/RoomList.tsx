@@ -21,6 +21,9 @@ import { ReorderRow } from './ReorderRow';
 import { RoomListRow } from './RoomListRow';
 import { useRoomsTable } from './useRoomsTable';
 
+/** Lays out a screenful in one pass. The default of 2 rows a pass delays opening a project. */
+const listOverrides = { initialDrawBatchSize: 10 };
+
 interface RoomListProps {
   rooms: readonly Room[];
   isBlock: boolean;
@@ -69,6 +72,7 @@ export function RoomList({ rooms, isBlock, isReordering }: RoomListProps): React
       data={rooms}
       keyExtractor={(room) => room.id}
       renderItem={renderRoom}
+      overrideProps={listOverrides}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
