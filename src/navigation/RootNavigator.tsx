@@ -6,6 +6,7 @@ import { useServices } from '../store/AppContext';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/ThemeProvider';
 import { listRoutes, rootRoutes } from './routes';
+import { stackOptions } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 import { WorkspaceNavigator } from './WorkspaceNavigator';
 
@@ -31,7 +32,7 @@ export function RootNavigator(): ReactElement {
       onReady={recordScreen}
       onStateChange={recordScreen}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={stackOptions}>
         {routes.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

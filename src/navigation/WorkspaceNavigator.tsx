@@ -6,6 +6,7 @@ import { OpenProjectProvider } from '../screens/workspace/OpenProjectProvider';
 import { WorkspaceFrame } from '../screens/workspace/WorkspaceFrame';
 import { useLayout } from '../theme/useLayout';
 import { listRoutes, workspaceRoutes, type WorkspaceParameters } from './routes';
+import { stackOptions } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
 
@@ -19,7 +20,7 @@ export function WorkspaceNavigator({
     <OpenProjectProvider key={projectId} projectId={projectId}>
       <Stack.Navigator
         initialRouteName="Sections"
-        screenOptions={{ headerShown: false, animation: isSplit ? 'none' : 'default' }}
+        screenOptions={{ ...stackOptions, animation: isSplit ? 'none' : 'default' }}
         layout={({ state, navigation, children }) => (
           <WorkspaceFrame state={state} dispatch={navigation.dispatch}>
             {children}

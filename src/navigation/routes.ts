@@ -1,18 +1,37 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 
+import { ImportScreen } from '../screens/backup/ImportScreen';
+import { EnvelopeTypeScreen } from '../screens/envelope/EnvelopeTypeScreen';
+import { EnvelopeTypesScreen } from '../screens/envelope/EnvelopeTypesScreen';
+import { GlazingTypeScreen } from '../screens/envelope/GlazingTypeScreen';
+import { SkylightTypesScreen } from '../screens/envelope/SkylightTypesScreen';
+import { WindowTypesScreen } from '../screens/envelope/WindowTypesScreen';
+import { EquipmentDetailScreen } from '../screens/equipment/EquipmentDetailScreen';
+import { EquipmentEditorScreen } from '../screens/equipment/EquipmentEditorScreen';
 import { EquipmentScreen } from '../screens/equipment/EquipmentScreen';
+import { MaintenanceEntryScreen } from '../screens/equipment/MaintenanceEntryScreen';
+import { NewProjectScreen } from '../screens/projects/NewProjectScreen';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
+import { SetupScreen } from '../screens/projects/SetupScreen';
+import { TypicalHouseScreen } from '../screens/projects/TypicalHouseScreen';
+import { DraftScreen } from '../screens/results/DraftScreen';
+import { InputReviewScreen } from '../screens/results/InputReviewScreen';
+import { MethodScreen } from '../screens/results/MethodScreen';
+import { ResultsScreen } from '../screens/results/ResultsScreen';
+import { NewRoomScreen } from '../screens/rooms/NewRoomScreen';
+import { OpeningScreen } from '../screens/rooms/OpeningScreen';
+import { RoomScreen } from '../screens/rooms/RoomScreen';
+import { RoomsScreen } from '../screens/rooms/RoomsScreen';
+import { SurfaceScreen } from '../screens/rooms/SurfaceScreen';
+import { CompanyScreen } from '../screens/settings/CompanyScreen';
+import { CreditsScreen } from '../screens/settings/CreditsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { CopyOptionScreen } from '../screens/sizing/CopyOptionScreen';
+import { OptionScreen } from '../screens/sizing/OptionScreen';
+import { SizingScreen } from '../screens/sizing/SizingScreen';
 import { SystemsScreen } from '../screens/systems/SystemsScreen';
 import { SectionsScreen } from '../screens/workspace/SectionsScreen';
-import { envelopeRoutes } from './routes/envelopeRoutes';
-import { equipmentRoutes } from './routes/equipmentRoutes';
-import { projectRootRoutes, projectWorkspaceRoutes } from './routes/projectRoutes';
-import { resultRootRoutes, resultWorkspaceRoutes } from './routes/resultRoutes';
-import { roomRoutes } from './routes/roomRoutes';
-import { settingsRoutes } from './routes/settingsRoutes';
-import { sizingRoutes } from './routes/sizingRoutes';
 
 export const tabRoutes = {
   Projects: ProjectsScreen,
@@ -22,21 +41,38 @@ export const tabRoutes = {
 
 /** Screens that cover the tabs and need no open project. */
 export const rootRoutes = {
-  ...projectRootRoutes,
-  ...resultRootRoutes,
-  ...equipmentRoutes,
-  ...settingsRoutes,
+  NewProject: NewProjectScreen,
+  Method: MethodScreen,
+  EquipmentDetail: EquipmentDetailScreen,
+  EquipmentEditor: EquipmentEditorScreen,
+  MaintenanceEntry: MaintenanceEntryScreen,
+  Company: CompanyScreen,
+  Credits: CreditsScreen,
+  Import: ImportScreen,
 };
 
 /** Screens of the open project. The first is always at the bottom of their stack. */
 export const workspaceRoutes = {
   Sections: SectionsScreen,
   Systems: SystemsScreen,
-  ...projectWorkspaceRoutes,
-  ...envelopeRoutes,
-  ...roomRoutes,
-  ...resultWorkspaceRoutes,
-  ...sizingRoutes,
+  Setup: SetupScreen,
+  TypicalHouse: TypicalHouseScreen,
+  EnvelopeTypes: EnvelopeTypesScreen,
+  WindowTypes: WindowTypesScreen,
+  SkylightTypes: SkylightTypesScreen,
+  EnvelopeType: EnvelopeTypeScreen,
+  GlazingType: GlazingTypeScreen,
+  Rooms: RoomsScreen,
+  NewRoom: NewRoomScreen,
+  Room: RoomScreen,
+  Surface: SurfaceScreen,
+  Opening: OpeningScreen,
+  Results: ResultsScreen,
+  Draft: DraftScreen,
+  InputReview: InputReviewScreen,
+  Sizing: SizingScreen,
+  SizingOption: OptionScreen,
+  CopySizingOption: CopyOptionScreen,
 };
 
 /** Each screen declares its route parameters in its props. */
