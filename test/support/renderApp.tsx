@@ -41,16 +41,21 @@ export async function renderApp({
   return services;
 }
 
-export async function relaunchApp(services: FakeServices, size?: WindowSizeName) {
+/** Unmounts the app, and lets the writes that it then flushes finish. */
+async function closeApp() {
   await advanceTime();
   screen.unmount();
+  await advanceTime();
+}
+
+export async function relaunchApp(services: FakeServices, size?: WindowSizeName) {
+  await closeApp();
   await renderApp({ services, size });
 }
 
 /** Reads storage as a later launch would. The app is closed first. */
 export async function closeAppAndOpenStorage(services: FakeServices) {
-  await advanceTime();
-  screen.unmount();
+  await closeApp();
   return openStorage(services);
 }
 

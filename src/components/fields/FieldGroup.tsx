@@ -24,7 +24,9 @@ export interface FieldGroup {
   focusInvalidField: () => boolean;
 }
 
+/** Returns the group of the enclosing page, or a new group to pass to a page. */
 export function useFieldGroup(): FieldGroup {
+  const enclosingGroup = use(FieldGroupContext)?.group;
   const [group] = useState<FieldGroup>(() => {
     const handles: FieldGroup['handles'] = new Set();
     function focusInvalidField(): boolean {
@@ -34,7 +36,7 @@ export function useFieldGroup(): FieldGroup {
     }
     return { handles, focusInvalidField };
   });
-  return group;
+  return enclosingGroup ?? group;
 }
 
 interface FieldGroupProviderProps extends PropsWithChildren {
@@ -86,6 +88,15 @@ export function useFieldRegistration(
     handle.current = { inputRef, isInvalid };
   }, [inputRef, isInvalid]);
 
+  // A field that unmounts while focused gets no blur event.
+  const isFocused = useRef(false);
+  useEffect(
+    () => () => {
+      if (isFocused.current) onFocusChange?.(null);
+    },
+    [onFocusChange],
+  );
+
   useEffect(() => notifyMount?.(), [notifyMount]);
   useEffect(() => {
     group?.handles.add(handle);
@@ -99,6 +110,9 @@ export function useFieldRegistration(
       if (nextInput) nextInput.focus();
       else Keyboard.dismiss();
     },
-    reportFocus: (field) => onFocusChange?.(field),
+    reportFocus: (field) => {
+      isFocused.current = field !== null;
+      onFocusChange?.(field);
+    },
   };
 }

@@ -47,7 +47,8 @@ export function KeypadField({
   const inputRef = useRef<TextInput>(null);
   const frameRef = useRef<View>(null);
   const selection = useRef<Selection>({ start: 0, end: 0 });
-  const [caretAfterKey, setCaretAfterKey] = useState<Selection>();
+  const selectionFrame = useRef(0);
+  const [requestedSelection, setRequestedSelection] = useState<Selection>();
   const [isFocused, setIsFocused] = useState(false);
   const { focusNext, reportFocus } = useFieldRegistration(inputRef, typed.isInvalid || !!error);
   const message = typed.isInvalid ? typed.message : error;
@@ -61,9 +62,10 @@ export function KeypadField({
       reading: reading ? `${typed.text} ${reading}` : '',
       pressNext: focusNext,
       pressKey: (key) => {
+        cancelAnimationFrame(selectionFrame.current);
         const { text, caret } = applyKey(typed.text, selection.current, key);
         selection.current = { start: caret, end: caret };
-        setCaretAfterKey(selection.current);
+        setRequestedSelection(selection.current);
         typed.changeText(text);
       },
     });
@@ -72,6 +74,16 @@ export function KeypadField({
     () => (isFocused ? () => keypadStore.getState().detach(fieldId) : undefined),
     [isFocused, keypadStore, fieldId],
   );
+
+  /** iOS applies `selectTextOnFocus` only to a focus from code, so a tap needs this as well. */
+  function selectAllText(): void {
+    const wholeText = { start: 0, end: typed.text.length };
+    selection.current = wholeText;
+    selectionFrame.current = requestAnimationFrame(() => {
+      selection.current = wholeText;
+      setRequestedSelection(wholeText);
+    });
+  }
 
   const corrections = typed.suggestions.map((text) => (
     <Chip
@@ -99,28 +111,32 @@ export function KeypadField({
           accessibilityHint={inputOptions.unit}
           hasError={message !== undefined}
           value={typed.text}
-          selection={caretAfterKey}
+          selection={requestedSelection}
           showSoftInputOnFocus={false}
-          selectTextOnFocus
+          disableKeyboardShortcuts
+          // Android selects again on a later layout pass, which would let a key replace typed text.
+          selectTextOnFocus={!(isFocused && typed.isTyped)}
           autoCapitalize="none"
           autoCorrect={false}
           submitBehavior="submit"
           onSubmitEditing={focusNext}
           onChangeText={(text) => {
-            setCaretAfterKey(undefined);
+            cancelAnimationFrame(selectionFrame.current);
+            setRequestedSelection(undefined);
             typed.changeText(text);
           }}
           onSelectionChange={(event) => {
             selection.current = event.nativeEvent.selection;
-            setCaretAfterKey(undefined);
+            setRequestedSelection(undefined);
           }}
           onFocus={() => {
-            selection.current = { start: 0, end: typed.text.length };
+            selectAllText();
             setIsFocused(true);
             reportFocus(frameRef.current);
           }}
           onBlur={() => {
-            setCaretAfterKey(undefined);
+            cancelAnimationFrame(selectionFrame.current);
+            setRequestedSelection(undefined);
             setIsFocused(false);
             reportFocus(null);
             typed.endTyping();

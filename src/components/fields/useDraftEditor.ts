@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { createStore, useStore } from 'zustand';
 
 import { commitEdit, createHistory, getEditBase, revertTyping } from '../../store/editHistory';
+import { useDeferredWhileTyping } from '../../store/useDeferredWhileTyping';
 import type { Editor } from './editor';
 import { useFieldGroup, type FieldGroup } from './FieldGroup';
 
@@ -28,9 +29,10 @@ export function useDraftEditor<Draft, Valid>(
   const history = useStore(store);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const fields = useFieldGroup();
+  const value = useDeferredWhileTyping(history.present, history.typingId !== undefined);
   return {
-    value: history.present,
-    errors: isSubmitted ? getErrors(schema, history.present) : undefined,
+    value,
+    errors: isSubmitted ? getErrors(schema, value) : undefined,
     isDirty: history.past.length > 0,
     fields,
     edit: (update, typingId) => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Chip } from '../../components/Chip';
 import { NumberField, type NumberFieldProps } from '../../components/fields/NumberField';
@@ -15,6 +15,7 @@ export function SuggestedNumberField({
   ...fieldProps
 }: SuggestedNumberFieldProps): ReactElement {
   const unitSystem = useUnitSystem();
+  const [pressCount, setPressCount] = useState(0);
   const chips = presets.map(({ value, name }) => {
     const quantity = formatQuantity(value, fieldProps.rule.kind, unitSystem);
     return (
@@ -22,9 +23,13 @@ export function SuggestedNumberField({
         key={value}
         label={name ? `${name} · ${quantity}` : quantity}
         isSelected={value === (fieldProps.value ?? fieldProps.defaultValue)}
-        onPress={() => fieldProps.onChange(value)}
+        onPress={() => {
+          setPressCount(pressCount + 1);
+          fieldProps.onChange(value);
+        }}
       />
     );
   });
-  return <NumberField {...fieldProps} suggestions={chips.length > 0 && chips} />;
+  // The key clears invalid text, also when the preset equals the stored value.
+  return <NumberField key={pressCount} {...fieldProps} suggestions={chips.length > 0 && chips} />;
 }

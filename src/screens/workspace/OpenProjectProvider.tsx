@@ -35,7 +35,13 @@ export function OpenProjectProvider({
     );
   }, [appStores, errorReporter, projectId, hasFailed]);
 
-  useEffect(() => store?.getState().actions.cancelCalculation, [store]);
+  useEffect(
+    () => () => {
+      store?.getState().actions.cancelCalculation();
+      void appStores.saveQueue.getState().flush();
+    },
+    [store, appStores],
+  );
 
   if (hasFailed) {
     return (

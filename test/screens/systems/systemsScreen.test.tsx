@@ -156,3 +156,11 @@ describe('an assumed input', () => {
     expect((await loadProject()).assumedInputs).toEqual(['airLeakage', 'ducts']);
   });
 });
+
+it('clears invalid text with a preset that equals the stored value', async () => {
+  await openSystems({ applianceBtuh: 2400 });
+  await enterText('Appliances', '9999999');
+  await pressControl(/^Typical/);
+
+  expect(getInput('Appliances').props.value).toBe('2400');
+});
