@@ -293,8 +293,9 @@ describe('an import whose photos could not be moved', () => {
 });
 
 test('the picker’s copy of a file is deleted when its review closes', async () => {
+  const backupBytes = await createBackupBytes();
   const services = await renderApp();
-  await pickFile(services, await createBackupBytes());
+  await pickFile(services, backupBytes);
   const readCopy = () => services.fileStore.readText('memory:///external/ATTACHMENT.BIN');
   expect(readCopy).not.toThrow();
   await pressControl('Cancel');
