@@ -29,7 +29,11 @@ export function IosDateDialog(props: DateDialogProps): ReactElement {
           style={[styles.card, { backgroundColor: colors.card }]}
           onAccessibilityEscape={props.onCancel}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            style={styles.scroller}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             <Text role="heading" style={[styles.title, { color: colors.title }]}>
               {props.title}
             </Text>
@@ -66,7 +70,14 @@ export function IosDateDialog(props: DateDialogProps): ReactElement {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  card: { maxHeight: '88%', borderRadius: radii.sheet, overflow: 'hidden' },
+  card: {
+    width: 360,
+    maxWidth: '100%',
+    maxHeight: '88%',
+    borderRadius: radii.sheet,
+    overflow: 'hidden',
+  },
+  scroller: { flexGrow: 0 },
   content: { alignItems: 'center', paddingHorizontal: spacing.sm, paddingTop: spacing.lg },
   title: { fontSize: 17, fontWeight: '600' },
   actions: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },

@@ -89,7 +89,7 @@ export function EquipmentScreen({
         label="Scan to find"
         icon="barcode-scan"
         onPress={scanner.open}
-        style={styles.action}
+        style={!isTablet && styles.action}
       />
       <Button
         label="Add"
@@ -98,7 +98,7 @@ export function EquipmentScreen({
         onPress={() =>
           addEquipment({ projectId: filter.scope?.projectId, site: filter.scope?.site })
         }
-        style={styles.action}
+        style={!isTablet && styles.action}
       />
     </>
   );

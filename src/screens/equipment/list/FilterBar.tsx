@@ -41,6 +41,7 @@ export function FilterBar({ filter, dueSoonLimit, onChange }: FilterBarProps): R
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
         <Chip
@@ -75,6 +76,8 @@ export function FilterBar({ filter, dueSoonLimit, onChange }: FilterBarProps): R
 }
 
 const styles = StyleSheet.create({
+  // A ScrollView grows by default, and Yoga would give the bar the height of the list.
+  scroller: { flexGrow: 0 },
   chips: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
   scopeChip: { maxWidth: MAX_SCOPE_CHIP_WIDTH },
 });
