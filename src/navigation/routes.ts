@@ -9,6 +9,7 @@ import { SkylightTypesScreen } from '../screens/envelope/SkylightTypesScreen';
 import { WindowTypesScreen } from '../screens/envelope/WindowTypesScreen';
 import { EquipmentDetailScreen } from '../screens/equipment/EquipmentDetailScreen';
 import { EquipmentEditorScreen } from '../screens/equipment/EquipmentEditorScreen';
+import { EquipmentPhotoScreen } from '../screens/equipment/EquipmentPhotoScreen';
 import { EquipmentScreen } from '../screens/equipment/EquipmentScreen';
 import { MaintenanceEntryScreen } from '../screens/equipment/MaintenanceEntryScreen';
 import { NewProjectScreen } from '../screens/projects/NewProjectScreen';
@@ -45,6 +46,7 @@ export const rootRoutes = {
   Method: MethodScreen,
   EquipmentDetail: EquipmentDetailScreen,
   EquipmentEditor: EquipmentEditorScreen,
+  EquipmentPhoto: EquipmentPhotoScreen,
   MaintenanceEntry: MaintenanceEntryScreen,
   Company: CompanyScreen,
   Credits: CreditsScreen,

@@ -8,7 +8,7 @@ import {
   renderEquipmentTab,
   startNewUnit,
 } from '../../support/equipmentActions';
-import { pressControl, relaunchApp } from '../../support/renderApp';
+import { pressControl, relaunchApp, resizeWindow } from '../../support/renderApp';
 
 async function addPhoto(services: FakeServices, sourceLabel = 'Take a photo') {
   services.imagePicker.queueImage('pixels');
@@ -139,6 +139,19 @@ describe('showing photos', () => {
     await pressControl('View photo 1');
     await pressControl('Next photo');
     expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['tabletPortrait', 'tablet'],
+    ['tablet', 'tabletPortrait'],
+  ] as const)('keeps a photo open on a rotation from %s to %s', async (size, nextSize) => {
+    await renderEquipmentTab({ size, equipment: [createUnit({ photoFileNames: ['a.jpg'] })] });
+    await openUnit('Carrier');
+    await pressControl('View photo 1');
+    await resizeWindow(nextSize);
+    expect(screen.getByText('Photo 1 of 1')).toBeOnTheScreen();
+    await pressControl('Close');
+    expect(screen.getByLabelText('View photo 1')).toBeOnTheScreen();
   });
 
   it('shows a placeholder for a file that does not load', async () => {

@@ -48,12 +48,9 @@ export function EquipmentRecord({ unit, projectName, isPane }: EquipmentRecordPr
     );
   }
 
-  function deletePhoto(fileName: string): void {
-    runTask('The photo could not be deleted.', () =>
-      updateEquipment(({ photoFileNames }) => ({
-        photoFileNames: photoFileNames.filter((name) => name !== fileName),
-      })),
-    );
+  function viewPhoto(initialFileName: string): void {
+    const fileNames = unit.photoFileNames;
+    navigation.navigate('EquipmentPhoto', { equipmentId, fileNames, initialFileName });
   }
 
   const editButton = (
@@ -90,7 +87,7 @@ export function EquipmentRecord({ unit, projectName, isPane }: EquipmentRecordPr
           </Section>
           <Divider />
           <Section title="Photos">
-            <PhotoGrid fileNames={unit.photoFileNames} onAdd={addPhoto} onDelete={deletePhoto} />
+            <PhotoGrid fileNames={unit.photoFileNames} onAdd={addPhoto} onView={viewPhoto} />
           </Section>
         </Card>
         <Grid minItemWidth={220}>

@@ -10,7 +10,6 @@ import { Touchable } from '../../../components/Touchable';
 import { BORDER_WIDTH, radii, spacing } from '../../../theme/metrics';
 import { createStylesHook, useTheme } from '../../../theme/ThemeProvider';
 import { AccessNotice } from '../AccessNotice';
-import { PhotoViewer } from './PhotoViewer';
 import { StoredPhoto } from './StoredPhoto';
 import { usePhotoPicker } from './usePhotoPicker';
 
@@ -21,15 +20,14 @@ interface PhotoGridProps {
   fileNames: readonly string[];
   /** Receives the name of a file that is already in app storage. */
   onAdd: (fileName: string) => void;
-  onDelete: (fileName: string) => void;
+  onView: (fileName: string) => void;
 }
 
-export function PhotoGrid({ fileNames, onAdd, onDelete }: PhotoGridProps): ReactElement {
+export function PhotoGrid({ fileNames, onAdd, onView }: PhotoGridProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isLibraryDenied, cameraProblem, isBusy, pickPhoto } = usePhotoPicker(onAdd);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const [viewedFileName, setViewedFileName] = useState<string>();
 
   if (isLibraryDenied) {
     return (
@@ -46,7 +44,7 @@ export function PhotoGrid({ fileNames, onAdd, onDelete }: PhotoGridProps): React
           <Touchable
             key={fileName}
             label={`View photo ${index + 1}`}
-            onPress={() => setViewedFileName(fileName)}
+            onPress={() => onView(fileName)}
             style={styles.tile}
           >
             <StoredPhoto fileName={fileName} />
@@ -80,14 +78,6 @@ export function PhotoGrid({ fileNames, onAdd, onDelete }: PhotoGridProps): React
             { label: 'Choose from library', icon: 'image', onPress: () => pickPhoto('library') },
           ]}
           onDismiss={() => setIsChoosingSource(false)}
-        />
-      )}
-      {viewedFileName !== undefined && (
-        <PhotoViewer
-          fileNames={fileNames}
-          fileName={viewedFileName}
-          onShow={setViewedFileName}
-          onDelete={onDelete}
         />
       )}
     </Column>

@@ -13,26 +13,27 @@ const ZOOMED_SCALE = 2.5;
 
 interface PhotoViewerProps {
   fileNames: readonly string[];
-  fileName: string;
-  onShow: (fileName: string | undefined) => void;
+  initialFileName: string;
   onDelete: (fileName: string) => void;
+  onDismiss: () => void;
 }
 
-/** One of `fileNames` at full screen. `onShow(undefined)` closes it. */
+/** Steps through `fileNames` at full screen. Deleting a photo dismisses it. */
 export function PhotoViewer({
   fileNames,
-  fileName,
-  onShow,
+  initialFileName,
   onDelete,
+  onDismiss,
 }: PhotoViewerProps): ReactElement {
   const styles = useStyles();
+  const [index, setIndex] = useState(fileNames.indexOf(initialFileName));
   const [zoomedFileName, setZoomedFileName] = useState<string>();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const index = fileNames.indexOf(fileName);
+  const fileName = fileNames[index] ?? initialFileName;
   const isZoomed = zoomedFileName === fileName;
 
   function deletePhoto(): void {
-    onShow(undefined);
+    onDismiss();
     onDelete(fileName);
   }
 
@@ -43,7 +44,7 @@ export function PhotoViewer({
         label="Previous photo"
         color="onPanel"
         isDisabled={index === 0}
-        onPress={() => onShow(fileNames[index - 1])}
+        onPress={() => setIndex(index - 1)}
       />
       <IconButton
         icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
@@ -62,7 +63,7 @@ export function PhotoViewer({
         label="Next photo"
         color="onPanel"
         isDisabled={index === fileNames.length - 1}
-        onPress={() => onShow(fileNames[index + 1])}
+        onPress={() => setIndex(index + 1)}
       />
     </Row>
   );
@@ -71,7 +72,7 @@ export function PhotoViewer({
       <MediaOverlay
         title={`Photo ${index + 1} of ${fileNames.length}`}
         controls={controls}
-        onDismiss={() => onShow(undefined)}
+        onDismiss={onDismiss}
       >
         <ZoomableView key={fileName} targetScale={isZoomed ? ZOOMED_SCALE : 1}>
           <StoredPhoto fileName={fileName} isFullScreen />
