@@ -1,4 +1,4 @@
-/** Fails when the output of `npm run build -- --source-maps` holds development code. */
+/** Fails when the output of `npm run build` holds development code. */
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 

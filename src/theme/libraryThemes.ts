@@ -1,5 +1,12 @@
-import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  DefaultTheme as defaultNavigationTheme,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import {
+  configureFonts,
+  DefaultTheme as defaultPaperTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import type { Colors } from './colors';
 import { fontFamilies } from './typography';
@@ -10,12 +17,12 @@ const paperFonts = configureFonts({
 });
 
 export function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...defaultPaperTheme,
+    dark: isDark,
     fonts: paperFonts,
     colors: {
-      ...base.colors,
+      ...defaultPaperTheme.colors,
       primary: colors.action,
       onPrimary: colors.onAction,
       background: colors.page,
@@ -36,7 +43,7 @@ export function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
 
 export function createNavigationTheme(colors: Colors, isDark: boolean): NavigationTheme {
   return {
-    ...DefaultTheme,
+    ...defaultNavigationTheme,
     dark: isDark,
     colors: {
       primary: colors.action,

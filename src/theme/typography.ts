@@ -18,7 +18,7 @@ interface TextToken {
   maxScale?: number;
 }
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
 
 const textTokens = {
   pageTitle: { size: 28, lineHeight: 34, weight: 'heavy', letterSpacing: -0.6, maxScale: 1.4 },
