@@ -23,14 +23,18 @@ const ignoreChanges = () => (): void => undefined;
  * `select` must return a primitive or an existing object, never a new one. A screen that another
  * covers does not render on each keystroke; it catches up when it regains focus.
  */
-export function useOpenProject<T>(select: (state: OpenProjectState) => T): T {
+export function useOpenProjectAtOnce<T>(select: (state: OpenProjectState) => T): T {
   const store = useOpenProjectStore();
   const isFocused = useIsFocused();
-  const subscribe = isFocused ? store.subscribe : ignoreChanges;
-  return useDeferredWhileTyping(
-    useSyncExternalStore(subscribe, () => select(store.getState())),
-    useSyncExternalStore(subscribe, () => store.getState().history.typingId !== undefined),
+  return useSyncExternalStore(isFocused ? store.subscribe : ignoreChanges, () =>
+    select(store.getState()),
   );
+}
+
+/** Like `useOpenProjectAtOnce`, but yields to the field and the totals while the user types. */
+export function useOpenProject<T>(select: (state: OpenProjectState) => T): T {
+  const isTyping = useOpenProjectAtOnce((state) => state.history.typingId !== undefined);
+  return useDeferredWhileTyping(useOpenProjectAtOnce(select), isTyping);
 }
 
 export function useProject<T>(select: (project: Project) => T): T {

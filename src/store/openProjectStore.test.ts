@@ -18,7 +18,7 @@ async function openHouse() {
   const app = await startApp(services);
   jest.useFakeTimers();
   const store = createOpenProjectStore(house, app, services.errorReporter);
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.runAllTimersAsync();
   return {
     ...app,
     ...store.getState().actions,
@@ -78,7 +78,7 @@ it('recalculates 300 ms after the last edit and not before', async () => {
 it('caches the totals of the edited project for its card', async () => {
   const { editProject, store, storage } = await openHouse();
   editProject(setPeople(7));
-  await jest.advanceTimersByTimeAsync(300);
+  await jest.runAllTimersAsync();
   const [summary] = await storage.projects.listSummaries({ sort: 'name', limit: 1, offset: 0 });
   expect(summary).toMatchObject({
     areTotalsStale: false,

@@ -17,8 +17,8 @@ import {
 import type { AppStores } from './startApp';
 
 export const CALCULATION_DEBOUNCE_MS = 300;
-/** Lets a keystroke paint before its write begins. */
-const TYPING_SAVE_DELAY_MS = 80;
+/** Lets a keystroke, or new totals, paint before the write that follows begins. */
+const WRITE_DELAY_MS = 80;
 
 export type LiveResult = ProjectResult | { status: 'failed' };
 
@@ -58,7 +58,9 @@ export function createOpenProjectStore(
   function calculate(project: Project): LiveResult {
     try {
       const result = calculateProject(project, preferencesStore.getState().settings.supplyDeltaF);
-      projectSaver.cacheTotals(project, result).catch(errorReporter.captureException);
+      setTimeout(() => {
+        projectSaver.cacheTotals(project, result).catch(errorReporter.captureException);
+      }, WRITE_DELAY_MS);
       return result;
     } catch (error) {
       errorReporter.captureException(error);
@@ -69,7 +71,9 @@ export function createOpenProjectStore(
   return createStore<OpenProjectState>((set, get) => {
     function calculateNow(): LiveResult {
       clearTimeout(calculationTimer);
-      const result = calculate(get().project);
+      const { project, result: lastResult } = get();
+      if (lastResult.status === 'calculated' && lastResult.project === project) return lastResult;
+      const result = calculate(project);
       set({ result });
       return result;
     }
@@ -79,7 +83,7 @@ export function createOpenProjectStore(
       if (history === previousHistory) return;
       const project = { ...history.present, updatedAt: createNextTimestamp(previous.updatedAt) };
       set({ project, history });
-      projectSaver.queueSave(project, previous, history.typingId ? TYPING_SAVE_DELAY_MS : 0);
+      projectSaver.queueSave(project, previous, history.typingId ? WRITE_DELAY_MS : 0);
       clearTimeout(calculationTimer);
       calculationTimer = setTimeout(calculateNow, CALCULATION_DEBOUNCE_MS);
     }

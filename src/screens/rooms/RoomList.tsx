@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -20,9 +19,6 @@ import { LoadLegend } from './LoadLegend';
 import { ReorderRow } from './ReorderRow';
 import { RoomListRow } from './RoomListRow';
 import { useRoomsTable } from './useRoomsTable';
-
-/** Lays out a screenful in one pass. The default of 2 rows a pass delays opening a project. */
-const listOverrides = { initialDrawBatchSize: 10 };
 
 interface RoomListProps {
   rooms: readonly Room[];
@@ -67,14 +63,16 @@ export function RoomList({ rooms, isBlock, isReordering }: RoomListProps): React
       </Row>
     </Column>
   );
+  // FlashList measures its first rows in several passes, which delays opening a project.
   return (
-    <FlashList
+    <FlatList
       data={rooms}
       keyExtractor={(room) => room.id}
       renderItem={renderRoom}
-      overrideProps={listOverrides}
+      initialNumToRender={9}
+      maxToRenderPerBatch={3}
+      windowSize={5}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: gutter,
         paddingBottom: insets.bottom + spacing.md,

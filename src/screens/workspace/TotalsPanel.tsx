@@ -8,7 +8,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { getDisplayTotals } from '../../reports/displayTotals';
 import { useUnitSystem } from '../../store/AppContext';
-import { useLiveResult } from '../../store/OpenProjectContext';
+import { useOpenProjectAtOnce } from '../../store/OpenProjectContext';
 import type { LiveResult } from '../../store/openProjectStore';
 import type { ColorRole } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
@@ -50,7 +50,7 @@ function formatNumbers(result: LiveResult, unitSystem: UnitSystem): string[] {
 /** The live totals, in view on every workspace screen. */
 export function TotalsPanel({ onPressDraft }: { onPressDraft: () => void }): ReactElement {
   const styles = useStyles();
-  const result = useLiveResult();
+  const result = useOpenProjectAtOnce((state) => state.result);
   const unitSystem = useUnitSystem();
   const { isTablet, gutter } = useLayout();
   const numbers = formatNumbers(result, unitSystem);
