@@ -1,7 +1,7 @@
 import {
   type CityNameRow,
   type CitySearchAsset,
-  getInitialsMask,
+  getLetterMasks,
 } from '../../src/catalog/cityAssets';
 import { normalizeSearchText } from '../../src/domain/searchText';
 import { ValuePool } from './ValuePool';
@@ -65,22 +65,16 @@ export function generateCitySearch(): CitySearchAsset {
   stations.forEach((station, cityIndex) => {
     const regionKey = createRegionKey(station);
     for (const nameKey of createNameKeys(station.cityName)) {
-      const initialsMask = getInitialsMask(nameKey + regionKey + createKey(station.stationName));
-      names.push([nameKey, cityIndex, regionKeys.add(regionKey), initialsMask]);
+      const masks = getLetterMasks(nameKey + regionKey + createKey(station.stationName));
+      names.push([nameKey, cityIndex, regionKeys.add(regionKey), ...masks]);
     }
     if (station.nearbyCities.length === 0) return;
 
     const nearbyRegionKey = createRegionKey(station, findNeighbors(station, stations));
     for (const nearbyCityName of station.nearbyCities) {
       for (const nameKey of createNameKeys(nearbyCityName)) {
-        const initialsMask = getInitialsMask(nameKey + nearbyRegionKey);
-        names.push([
-          nameKey,
-          cityIndex,
-          regionKeys.add(nearbyRegionKey),
-          initialsMask,
-          nearbyCityName,
-        ]);
+        const masks = getLetterMasks(nameKey + nearbyRegionKey);
+        names.push([nameKey, cityIndex, regionKeys.add(nearbyRegionKey), ...masks, nearbyCityName]);
       }
     }
   });

@@ -83,6 +83,7 @@ export function allocateLoad(
   const source = { component };
   ledgers.forEach((ledger, index) => {
     const share = createFactor('roomShare', getRow(usedWeights, index) / totalWeight);
-    addLineItem(ledger, source, load, term, [...factors, share]);
+    // `concat` allocates the exact length; a spread reserves several times as much.
+    addLineItem(ledger, source, load, term, factors.concat([share]));
   });
 }

@@ -29,8 +29,9 @@ export type CityNameRow = [
   nameKey: string,
   cityIndex: number,
   regionKeyIndex: number,
-  /** `getInitialsMask` of all the keys that this row is matched against. */
-  initialsMask: number,
+  /** `getLetterMasks` of all the keys that this row is matched against. */
+  firstLetterMask: number,
+  secondLetterMask: number,
   nearbyCityName?: string,
 ];
 
@@ -46,8 +47,13 @@ export interface CitySearchAsset {
   suggestedCityIndexes: number[];
 }
 
-/** Returns a bit set of the first characters of the words of `key`. Characters can share a bit. */
-export function getInitialsMask(key: string): number {
-  const words = key.trim().split(/ +/);
-  return words.reduce((mask, word) => mask | (1 << (word.charCodeAt(0) % 28)), 0);
+/** Returns a bit set of the characters at `index` in the words of `key`. Some share a bit. */
+function getCharacterMask(key: string, index: number): number {
+  const words = key.split(' ').filter((word) => word.length > index);
+  return words.reduce((mask, word) => mask | (1 << (word.charCodeAt(index) % 28)), 0);
+}
+
+/** A key can hold the words of a query only if its masks include those of the query. */
+export function getLetterMasks(key: string): [firstLetterMask: number, secondLetterMask: number] {
+  return [getCharacterMask(key, 0), getCharacterMask(key, 1)];
 }

@@ -1,6 +1,6 @@
 import { splitSearchWords } from '../domain/searchText';
 import { type City, getCityByIndex } from './cities';
-import { type CityNameRow, type CitySearchAsset, getInitialsMask } from './cityAssets';
+import { type CityNameRow, type CitySearchAsset, getLetterMasks } from './cityAssets';
 import { getRow } from './getRow';
 
 export interface CityMatch {
@@ -51,6 +51,10 @@ function hasEveryWord(
   return true;
 }
 
+function hasNameWord(query: Query, nameKey: string): boolean {
+  return query.wordKeys.some((wordKey) => nameKey.includes(wordKey));
+}
+
 /** Ranks a name for which `hasEveryWord` is true. */
 function getMatchRank(query: Query, nameKey: string, regionKey: string): number {
   if (nameKey.startsWith(query.key)) {
@@ -62,8 +66,7 @@ function getMatchRank(query: Query, nameKey: string, regionKey: string): number 
     if (regionKey.includes(`${qualifierKey} `)) return matchRanks.wholeName;
     if (regionKey.includes(qualifierKey)) return matchRanks.namePrefix;
   }
-  const hasNameWord = query.wordKeys.some((wordKey) => nameKey.includes(wordKey));
-  return hasNameWord && hasEveryWord(query, nameKey, regionKey, '')
+  return hasNameWord(query, nameKey) && hasEveryWord(query, nameKey, regionKey, '')
     ? matchRanks.nameWords
     : matchRanks.otherWords;
 }
@@ -76,16 +79,20 @@ function findRankedNames(query: Query, limit: number): CityNameRow[] {
     nearby: [] as CityNameRow[],
   }));
 
-  const queryMask = getInitialsMask(query.key);
+  const lastRankRows = getRow(buckets, matchRanks.otherWords).own;
+  const [firstMask, secondMask] = getLetterMasks(query.key);
 
   // This loop runs for every name on each keystroke, so it avoids destructuring and sorting.
   names.forEach((row) => {
-    // The mask rejects most rows before any string is searched.
-    if ((row[3] & queryMask) !== queryMask) return;
+    // The masks reject most rows before any string is searched.
+    if ((row[3] & firstMask) !== firstMask || (row[4] & secondMask) !== secondMask) return;
 
     const nameKey = row[0];
+    // Once the last rank is full, as it soon is for "airport", only a match in the name counts.
+    if (lastRankRows.length === limit && !hasNameWord(query, nameKey)) return;
+
     const regionKey = getRow(regionKeys, row[2]);
-    const isNearby = row[4] !== undefined;
+    const isNearby = row[5] !== undefined;
     const stationKey = isNearby ? '' : getRow(stationKeys, row[1]);
     if (!hasEveryWord(query, nameKey, regionKey, stationKey)) return;
 
@@ -118,7 +125,7 @@ export function searchCities(queryText: string, limit = DEFAULT_LIMIT): CityMatc
     wordKeys: [...new Set(wordKeys)].sort((a, b) => b.length - a.length),
   };
   const matchesByCityIndex = new Map<number, CityMatch>();
-  for (const [, cityIndex, , , nearbyCityName] of findRankedNames(query, limit)) {
+  for (const [, cityIndex, , , , nearbyCityName] of findRankedNames(query, limit)) {
     if (matchesByCityIndex.size === limit) break;
     if (!matchesByCityIndex.has(cityIndex)) {
       matchesByCityIndex.set(cityIndex, { city: getCityByIndex(cityIndex), nearbyCityName });
