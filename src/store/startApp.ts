@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand';
+
 import type { Services } from '../services/Services';
 import { openStorage, type Storage } from '../storage/openStorage';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
@@ -12,6 +14,8 @@ export interface AppStores {
   projectSaver: ProjectSaver;
   preferencesStore: PreferencesStore;
   toastStore: ToastStore;
+  /** True from a field's first keystroke until it loses focus. */
+  typingStore: StoreApi<{ isTyping: boolean }>;
 }
 
 /** Opens storage and reads the preferences. Rejects as `openStorage` does. */
@@ -25,5 +29,6 @@ export async function startApp(services: Services): Promise<AppStores> {
   });
   await preferencesStore.getState().load();
   const projectSaver = createProjectSaver(storage.projects, saveQueue);
-  return { storage, saveQueue, projectSaver, preferencesStore, toastStore };
+  const typingStore = createStore<{ isTyping: boolean }>(() => ({ isTyping: false }));
+  return { storage, saveQueue, projectSaver, preferencesStore, toastStore, typingStore };
 }

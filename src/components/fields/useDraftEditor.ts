@@ -29,7 +29,7 @@ export function useDraftEditor<Draft, Valid>(
   const history = useStore(store);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const fields = useFieldGroup();
-  const value = useDeferredWhileTyping(history.present, history.typingId !== undefined);
+  const value = useDeferredWhileTyping(history.present);
   return {
     value,
     errors: isSubmitted ? getErrors(schema, value) : undefined,

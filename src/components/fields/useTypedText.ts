@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useAppStores } from '../../store/AppContext';
 import type { TypingId } from '../../store/editHistory';
 
 /** A pause long enough that "0" on the way to "0.05" shows no error. */
@@ -46,6 +47,7 @@ export interface TypedText {
  */
 export function useTypedText<Value>(options: TypedTextOptions<Value>): TypedText {
   const { value, format, interpret, isEqual, onChange, onRevert } = options;
+  const { typingStore } = useAppStores();
   const [typing, setTyping] = useState<Typing<Value>>();
   const [isMessageDue, setIsMessageDue] = useState(false);
   const session = useRef<{ id: TypingId; valueBeforeTyping: Value }>(undefined);
@@ -64,9 +66,18 @@ export function useTypedText<Value>(options: TypedTextOptions<Value>): TypedText
     return () => clearTimeout(timer);
   }, [typing]);
 
+  // A field that unmounts while focused gets no blur event.
+  useEffect(
+    () => () => {
+      if (session.current) typingStore.setState({ isTyping: false });
+    },
+    [typingStore],
+  );
+
   function changeText(text: string): void {
     const activeSession = session.current ?? { id: Symbol('typing'), valueBeforeTyping: value };
     session.current = activeSession;
+    typingStore.setState({ isTyping: true });
     const { id, valueBeforeTyping } = activeSession;
     const result = interpret(text, valueBeforeTyping);
     const message = result.isValid ? (onChange(result.value, id) ?? undefined) : result.message;
@@ -83,6 +94,7 @@ export function useTypedText<Value>(options: TypedTextOptions<Value>): TypedText
 
   function endTyping(): void {
     session.current = undefined;
+    typingStore.setState({ isTyping: false });
     setIsMessageDue(true);
     setTyping((current) =>
       current?.message !== undefined || current?.suggestions.length ? current : undefined,

@@ -8,8 +8,9 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { getDisplayTotals } from '../../reports/displayTotals';
 import { useUnitSystem } from '../../store/AppContext';
-import { useOpenProjectAtOnce } from '../../store/OpenProjectContext';
+import { useOpenProjectStore } from '../../store/OpenProjectContext';
 import type { LiveResult } from '../../store/openProjectStore';
+import { useStoreWhileFocused } from '../../store/useStoreWhileFocused';
 import type { ColorRole } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/ThemeProvider';
@@ -50,7 +51,8 @@ function formatNumbers(result: LiveResult, unitSystem: UnitSystem): string[] {
 /** The live totals, in view on every workspace screen. */
 export function TotalsPanel({ onPressDraft }: { onPressDraft: () => void }): ReactElement {
   const styles = useStyles();
-  const result = useOpenProjectAtOnce((state) => state.result);
+  // Unlike `useLiveResult`, this is not deferred, so new totals paint first.
+  const result = useStoreWhileFocused(useOpenProjectStore(), (state) => state.result);
   const unitSystem = useUnitSystem();
   const { isTablet, gutter } = useLayout();
   const numbers = formatNumbers(result, unitSystem);
