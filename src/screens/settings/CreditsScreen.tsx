@@ -10,6 +10,7 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import fontLicense from '../../../assets/data/font-license.json';
+import iconLicense from '../../../assets/data/icon-license.json';
 import {
   dataCredits,
   getWeatherLicenseParagraphs,
@@ -37,6 +38,7 @@ function listLicenses(): { title: string; paragraphs: string[] }[] {
   return [
     { title: 'Weather data license', paragraphs: getWeatherLicenseParagraphs() },
     { title: 'Inter license', paragraphs: fontLicense.paragraphs },
+    { title: 'Material Design Icons license', paragraphs: iconLicense.paragraphs },
   ];
 }
 
