@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
@@ -11,22 +11,24 @@ import { darkColors, lightColors } from '../src/theme/colors';
 const projectDirectory = path.join(__dirname, '..');
 
 let config: ExpoConfig;
+let cliWarnings: string;
 let infoPlist: InfoPlist;
 let manifest: AndroidConfig.Manifest.AndroidManifest['manifest'];
 
 // Introspection runs every config plugin, as a native build does, without writing files.
 beforeAll(() => {
-  const output = execFileSync(
+  const { stdout, stderr, status } = spawnSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
     {
       cwd: projectDirectory,
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       encoding: 'utf8',
-      stdio: 'pipe',
     },
   );
-  config = JSON.parse(output);
+  if (status !== 0) throw new Error(`expo config exited with status ${status}: ${stderr}`);
+  cliWarnings = stderr;
+  config = JSON.parse(stdout);
   infoPlist = config._internal!.modResults.ios.infoPlist;
   manifest = config._internal!.modResults.android.manifest.manifest;
 });
@@ -62,6 +64,18 @@ test('Android blocks the microphone, storage and overlay permissions that librar
     'SYSTEM_ALERT_WINDOW',
     'WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+test('an Android device needs no camera to install the app', () => {
+  expect(manifest['uses-feature']!.map(({ $ }) => $)).toEqual([
+    { 'android:name': 'android.hardware.camera', 'android:required': 'false' },
+    { 'android:name': 'android.hardware.camera.autofocus', 'android:required': 'false' },
+  ]);
+});
+
+test("Sentry's plugin runs without a warning", () => {
+  expect(config._internal!.pluginHistory).toHaveProperty(['@sentry/react-native']);
+  expect(cliWarnings).not.toContain('sentry');
 });
 
 test("Sentry's Android SDK has its own reports and breadcrumbs off", () => {
