@@ -35,6 +35,8 @@ export async function createBrowserServices(): Promise<Services> {
     },
     fileStore: createBrowserFileStore(files),
     haptics: { playImpact: () => console.debug('Haptic impact') },
+    // A browser has no splash screen.
+    hideSplashScreen: () => undefined,
     imagePicker: createBrowserImagePicker(files),
     keyValueStore: {
       getItem: async (key) => localStorage.getItem(key),

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Linking, Platform } from 'react-native';
 
 import { AndroidDateDialog } from './AndroidDateDialog';
@@ -15,9 +16,11 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => 'random-uuid' }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'DE' }, { regionCode: 'US' }],
 }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));
 
 afterEach(() => {
+  jest.clearAllMocks();
   delete process.env.EXPO_PUBLIC_SENTRY_DSN;
 });
 
@@ -48,6 +51,17 @@ test('opens the system settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await createDeviceServices().openSystemSettings();
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('holds the splash screen', () => {
+  createDeviceServices();
+  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalledTimes(1);
+  expect(SplashScreen.hide).not.toHaveBeenCalled();
+});
+
+test('hides the splash screen on request', () => {
+  createDeviceServices().hideSplashScreen();
+  expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
 });
 
 test('starts crash reporting with the DSN from the environment', () => {

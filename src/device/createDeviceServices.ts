@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
 import { Linking, Platform } from 'react-native';
 
 import type { Services } from '../services/Services';
@@ -19,8 +20,12 @@ import { mailer } from './mailer';
 import { printer } from './printer';
 import { sharer } from './sharer';
 
-/** Call once, at startup: it starts crash reporting. It asks for no permission. */
+/**
+ * Call once, before the first render: it holds the splash screen and starts crash reporting. It
+ * asks for no permission.
+ */
 export function createDeviceServices(): Services {
+  void SplashScreen.preventAutoHideAsync();
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     barcodeScanner,
@@ -32,6 +37,7 @@ export function createDeviceServices(): Services {
     fileSaver,
     fileStore,
     haptics,
+    hideSplashScreen: SplashScreen.hide,
     imagePicker,
     keyValueStore: AsyncStorage,
     mailer,

@@ -6,12 +6,20 @@ import { KeypadHost } from '../components/keypad/KeypadHost';
 import { SaveFailureBanner } from '../components/SaveFailureBanner';
 import { ToastHost } from '../components/ToastHost';
 import { UnfinishedImportDialog } from '../screens/backup/UnfinishedImportDialog';
+import { deleteExpiredExports } from '../screens/export/exportFiles';
 import { RenderErrorBoundary } from '../screens/recovery/RenderErrorBoundary';
-import { AppStoresContext } from '../store/AppContext';
+import { AppStoresContext, useServices } from '../store/AppContext';
 import type { AppStores } from '../store/startApp';
 import { RootNavigator } from './RootNavigator';
 
 export function StartedApp({ stores }: { stores: AppStores }): ReactElement {
+  const services = useServices();
+
+  // Exports hold client data, which must expire even if the user never exports again.
+  useEffect(() => {
+    void deleteExpiredExports(services);
+  }, [services]);
+
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => {
       void stores.saveQueue.getState().flush();

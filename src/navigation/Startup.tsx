@@ -8,7 +8,10 @@ import { startApp, type AppStores } from '../store/startApp';
 import { fontAssets } from '../theme/fontAssets';
 import { StartedApp } from './StartedApp';
 
-/** Loads the fonts and opens storage, then shows the app or why it cannot start. */
+/**
+ * Loads the fonts and opens storage behind the splash screen, then shows the app or why it cannot
+ * start. The loading state is in view only during a retry.
+ */
 export function Startup(): ReactElement {
   const services = useServices();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
@@ -24,6 +27,11 @@ export function Startup(): ReactElement {
   }, [services, failure]);
 
   const canShowText = areFontsLoaded || fontError !== null;
+  const hasFirstScreen = canShowText && (stores !== undefined || failure !== undefined);
+  useEffect(() => {
+    if (hasFirstScreen) services.hideSplashScreen();
+  }, [services, hasFirstScreen]);
+
   if (canShowText && failure) {
     return <StartupFailureScreen error={failure.error} onRetry={() => setFailure(undefined)} />;
   }

@@ -24,6 +24,8 @@ export interface Services {
   fileSaver: FileSaver;
   fileStore: FileStore;
   haptics: Haptics;
+  /** Reveals the app. The splash screen covers it from launch until the first call. */
+  hideSplashScreen: () => void;
   imagePicker: ImagePicker;
   keyValueStore: KeyValueStore;
   mailer: Mailer;

@@ -97,6 +97,7 @@ export function createFakeServices(): FakeServices {
     fileSaver: createFakeFileSaver(fileStore),
     fileStore,
     haptics: createFakeHaptics(),
+    hideSplashScreen: () => undefined,
     imagePicker: createFakeImagePicker(fileStore, permissions),
     keyValueStore: createMemoryKeyValueStore(),
     mailer: createFakeMailer(fileStore),
