@@ -1,5 +1,9 @@
-import type { EnvelopeCategory } from '../domain/envelopeType';
-import { envelopeParts, type EnvelopePart, type Project } from '../domain/project';
+import {
+  categoriesByEnvelopePart,
+  envelopeParts,
+  type EnvelopePart,
+  type Project,
+} from '../domain/project';
 import type { LoadResult } from './calculateLoads';
 import type { DesignConditions } from './designConditions';
 import type { LoadInput } from './loadInput';
@@ -21,15 +25,9 @@ export type DraftReason =
   | { id: 'altitude'; elevationFt: number; effect: LoadEffect }
   | { id: 'glassPeak'; effect: LoadEffect };
 
-const categoriesByPart: Record<EnvelopePart, readonly EnvelopeCategory[]> = {
-  walls: ['wall'],
-  ceilingOrRoof: ['ceiling', 'roof'],
-  floor: ['floor'],
-};
-
 function hasEnvelopePart(project: Project, part: EnvelopePart): boolean {
   const typeIds = project.envelopeTypes
-    .filter((type) => categoriesByPart[part].includes(type.category))
+    .filter((type) => categoriesByEnvelopePart[part].includes(type.category))
     .map((type) => type.id);
   return project.rooms.some((room) =>
     room.surfaces.some((surface) => typeIds.includes(surface.envelopeTypeId)),

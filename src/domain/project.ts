@@ -7,7 +7,7 @@ import {
   shortTextSchema,
   timestampSchema,
 } from './commonSchemas';
-import { envelopeTypeSchema } from './envelopeType';
+import { envelopeTypeSchema, type EnvelopeCategory } from './envelopeType';
 import { glazingTypeSchema } from './glazingType';
 import type { OptionLabel } from './optionLabel';
 import { compassOrientations } from './orientation';
@@ -29,6 +29,12 @@ export const calculationModeLabels: Record<CalculationMode, OptionLabel> = {
 /** Parts of the envelope that a complete house has, unless the user confirms their absence. */
 export const envelopeParts = ['walls', 'ceilingOrRoof', 'floor'] as const;
 export type EnvelopePart = (typeof envelopeParts)[number];
+
+export const categoriesByEnvelopePart: Record<EnvelopePart, readonly EnvelopeCategory[]> = {
+  walls: ['wall'],
+  ceilingOrRoof: ['ceiling', 'roof'],
+  floor: ['floor'],
+};
 
 /** Whole-house inputs that a template can assume. */
 export const assumableInputs = ['airLeakage', 'ducts', 'appliances'] as const;
