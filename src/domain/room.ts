@@ -69,7 +69,10 @@ export const surfaceSchema = z
     isRadiantFloor: z.boolean().optional(),
     /** The part of the room's layout that generates this surface; absent when added by hand. */
     layoutPart: z.enum(layoutParts).optional(),
-    /** True from when a quick estimate generates it until the user confirms or changes it. */
+    /**
+     * True until the user confirms or changes what the app estimated: the depth below grade of a
+     * surface with a `layoutPart`, or the size of any other.
+     */
     isAssumed: z.boolean().optional(),
     openings: z.array(openingSchema),
   })

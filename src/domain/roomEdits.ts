@@ -63,8 +63,10 @@ export function duplicateRoom(
   return { ...project, rooms };
 }
 
-export function getDeepestWallFt(surfaces: readonly Surface[]): number {
-  return Math.max(0, ...surfaces.map((surface) => surface.depthBelowGradeFt ?? 0));
+/** Undefined when no wall is below grade. */
+export function findDeepestWallFt(surfaces: readonly Surface[]): number | undefined {
+  const depthFt = Math.max(0, ...surfaces.map((surface) => surface.depthBelowGradeFt ?? 0));
+  return depthFt > 0 ? depthFt : undefined;
 }
 
 /**
@@ -72,19 +74,22 @@ export function getDeepestWallFt(surfaces: readonly Surface[]): number {
  * that the user entered survives other edits. A basement floor keeps its depth without walls.
  */
 export function replaceSurfaces(room: Room, surfaces: Surface[]): Room {
-  const depthFt = getDeepestWallFt(surfaces);
-  const isInteriorBasement = depthFt === 0 && room.layout?.below === 'basementFloor';
-  if (depthFt === getDeepestWallFt(room.surfaces) || isInteriorBasement) {
+  const depthFt = findDeepestWallFt(surfaces);
+  const isInteriorBasement = depthFt === undefined && room.layout?.below === 'basementFloor';
+  if (depthFt === findDeepestWallFt(room.surfaces) || isInteriorBasement) {
     return { ...room, surfaces };
   }
-  return { ...room, surfaces, floorDepthBelowGradeFt: depthFt > 0 ? depthFt : undefined };
+  return { ...room, surfaces, floorDepthBelowGradeFt: depthFt };
 }
 
-/** Inserts or replaces `surface`, which is then no longer assumed. */
+/** Inserts or replaces `surface`. That confirms an assumed size, but not an assumed depth. */
 export function saveSurface(project: Project, roomId: string, surface: Surface): Project {
   const { isAssumed, ...confirmedSurface } = surface;
   return updateRoom(project, roomId, (room) =>
-    replaceSurfaces(room, upsertRecord(room.surfaces, confirmedSurface)),
+    replaceSurfaces(
+      room,
+      upsertRecord(room.surfaces, surface.layoutPart ? surface : confirmedSurface),
+    ),
   );
 }
 

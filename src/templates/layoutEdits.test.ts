@@ -190,8 +190,26 @@ describe('above and below', () => {
 
 it('makes a side inside when its wall is deleted', () => {
   const house = createDrawnHouseWithWindow();
-  const project = removeSurface(house, getDenPath(house, 'bottom'), createTestId);
+  const project = removeSurface(house, getDenPath(house, 'bottom'));
   expect(getDen(project).layout?.sides.bottom.exposure).toBe('inside');
+});
+
+it('shortens the slab edge when a wall is deleted', () => {
+  const house = createDrawnHouseWithWindow();
+  const project = removeSurface(house, getDenPath(house, 'bottom'));
+  expect(getDenSurface(project, 'below').exposedPerimeterFt).toBe(0);
+});
+
+it('leaves the walls below grade when a basement floor is deleted', () => {
+  const house = setBelow(createDrawnHouseWithWindow(), 'basementFloor');
+  const project = removeSurface(house, getDenPath(house, 'below'));
+  expect(getDen(project).surfaces).toContainEqual(getDenSurface(house, 'bottom'));
+});
+
+it('clears the floor depth with the floor of a basement room that has no walls', () => {
+  const house = createDrawnHouse({ below: 'basementFloor' });
+  const project = removeSurface(house, getDenPath(house, 'below'));
+  expect(getDen(project).floorDepthBelowGradeFt).toBeUndefined();
 });
 
 it('keeps every surface when the diagram is removed', () => {

@@ -5,13 +5,14 @@ import { findRecord, removeRecord } from '../domain/records';
 import type { Room } from '../domain/room';
 import {
   findSurface,
-  getDeepestWallFt,
+  findDeepestWallFt,
   replaceSurfaces,
   updateRoom,
   updateSurface,
   type SurfacePath,
 } from '../domain/roomEdits';
 import {
+  isRoomSide,
   roomSides,
   spacesAbove,
   spacesBelow,
@@ -24,7 +25,7 @@ import {
 import { getEnvelopeRole } from './defaultTypes';
 import {
   fitRoomToLayout,
-  getBasementDepthFt,
+  getPartRole,
   isDrawnRoom,
   rolesAbove,
   rolesBelow,
@@ -60,18 +61,24 @@ function setSideExposure(layout: RoomLayout, side: RoomSide, exposure: SideExpos
   return replaceSide(layout, side, { ...keptFields, exposure });
 }
 
+/** Returns the sides that change between outside and below grade when `below` is chosen. */
+export function listSidesFollowingFloor(layout: RoomLayout, below: SpaceBelow): RoomSide[] {
+  const previousExposure = getDefaultExposure(layout);
+  if (getDefaultExposure({ below }) === previousExposure) return [];
+  return roomSides.filter((side) => layout.sides[side].exposure === previousExposure);
+}
+
 /** A room that moves into or out of the basement takes its exposed walls and floor depth along. */
 function setSpaceBelow(room: DrawnRoom, below: SpaceBelow): DrawnRoom {
-  const previousExposure = getDefaultExposure(room.layout);
   const exposure = getDefaultExposure({ below });
-  if (exposure === previousExposure) return { ...room, layout: { ...room.layout, below } };
-
-  const layout = roomSides
-    .filter((side) => room.layout.sides[side].exposure === previousExposure)
-    .reduce((current, side) => setSideExposure(current, side, exposure), { ...room.layout, below });
-  const manualDepthFt = getDeepestWallFt(room.surfaces.filter((surface) => !surface.layoutPart));
-  const depthFt = below === 'basementFloor' ? getBasementDepthFt(room) : manualDepthFt;
-  return { ...room, layout, floorDepthBelowGradeFt: depthFt > 0 ? depthFt : undefined };
+  const layout = listSidesFollowingFloor(room.layout, below).reduce(
+    (current, side) => setSideExposure(current, side, exposure),
+    { ...room.layout, below },
+  );
+  const leavesBasement = room.layout.below === 'basementFloor' && below !== 'basementFloor';
+  if (!leavesBasement) return { ...room, layout };
+  const manualSurfaces = room.surfaces.filter((surface) => !surface.layoutPart);
+  return { ...room, layout, floorDepthBelowGradeFt: findDeepestWallFt(manualSurfaces) };
 }
 
 function applyBoundaryChange(room: DrawnRoom, change: BoundaryChange): DrawnRoom {
@@ -118,19 +125,22 @@ export function removeLayout({ layout, ...room }: Room): Room {
   return { ...room, surfaces: room.surfaces.map(({ layoutPart, ...surface }) => surface) };
 }
 
-/** Removing a generated surface makes its part border conditioned space. */
-export function removeSurface(project: Project, path: SurfacePath, createId: CreateId): Project {
+/** Removing a generated surface makes its part border conditioned space. Other parts stay. */
+export function removeSurface(project: Project, path: SurfacePath): Project {
   const part = findSurface(project, path)?.layoutPart;
-  if (part === undefined) {
-    return updateRoom(project, path.roomId, (room) =>
-      replaceSurfaces(room, removeRecord(room.surfaces, path.surfaceId)),
-    );
-  }
-  const change: BoundaryChange =
-    part === 'above' || part === 'below'
-      ? { part, space: 'conditioned' }
-      : { part, exposure: 'inside' };
-  return changeBoundary(project, path.roomId, change, createId);
+  return updateRoom(project, path.roomId, (room) => {
+    const surfaces = removeRecord(room.surfaces, path.surfaceId);
+    if (part === undefined || !isDrawnRoom(room)) return replaceSurfaces(room, surfaces);
+    if (isRoomSide(part)) {
+      const layout = setSideExposure(room.layout, part, 'inside');
+      return fitRoomToLayout({ ...replaceSurfaces(room, surfaces), layout });
+    }
+    const nextRoom: Room = { ...room, surfaces, layout: { ...room.layout, [part]: 'conditioned' } };
+    const isBasementFloor = getPartRole(room.layout, part) === 'basementFloor';
+    return isBasementFloor
+      ? { ...nextRoom, floorDepthBelowGradeFt: findDeepestWallFt(surfaces) }
+      : nextRoom;
+  });
 }
 
 function findImpliedChange(type: EnvelopeType): BoundaryChange | undefined {

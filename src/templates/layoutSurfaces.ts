@@ -1,6 +1,6 @@
 import { getSurfaceDefaults } from '../catalog/typeFactories';
 import type { CreateId } from '../domain/commonSchemas';
-import type { Project } from '../domain/project';
+import type { EnvelopePart, Project } from '../domain/project';
 import { findRecord } from '../domain/records';
 import type { Room, Surface } from '../domain/room';
 import { replaceSurfaces, saveRoom } from '../domain/roomEdits';
@@ -18,12 +18,10 @@ import {
   type SpaceBelow,
 } from '../domain/roomLayout';
 import { removeFloatError } from '../units/rounding';
+import { getBasementDepth } from './basementDepth';
 import { ensureEnvelopeType, type EnvelopeRole } from './defaultTypes';
 
 export type DrawnRoom = Room & { layout: RoomLayout };
-
-/** The height of a basement wall that is taken to stand above grade until a depth is entered. */
-const EXPOSED_FOUNDATION_HEIGHT_FT = 1;
 
 const wallRoles: Partial<Record<SideExposure, EnvelopeRole>> = {
   outside: 'wall',
@@ -60,11 +58,9 @@ export function getPartRole(layout: RoomLayout, part: LayoutPart): EnvelopeRole 
   return wallRoles[layout.sides[part].exposure];
 }
 
-/** Returns the room's floor depth, or an estimate when it has none. */
-export function getBasementDepthFt(room: Room): number {
-  return (
-    room.floorDepthBelowGradeFt ?? Math.max(0, room.ceilingHeightFt - EXPOSED_FOUNDATION_HEIGHT_FT)
-  );
+export function getEnvelopePart(part: LayoutPart): EnvelopePart {
+  if (isRoomSide(part)) return 'walls';
+  return part === 'above' ? 'ceilingOrRoof' : 'floor';
 }
 
 type PartGeometry = Pick<
@@ -107,6 +103,8 @@ export function saveDrawnRoom(
   previousLayout: RoomLayout,
   createId: CreateId,
 ): Project {
+  const basement = getBasementDepth(room);
+  let { floorDepthBelowGradeFt } = room;
   let typedProject = project;
   const generatedSurfaces: Surface[] = [];
   for (const part of layoutParts) {
@@ -120,18 +118,24 @@ export function saveDrawnRoom(
     const ensured = ensureEnvelopeType(typedProject, role, createId);
     typedProject = ensured.project;
     const type = findRecord(typedProject.envelopeTypes, ensured.typeId);
+    const isBelowGrade = role === 'basementWall' || role === 'basementFloor';
+    if (role === 'basementFloor') floorDepthBelowGradeFt = basement.depthFt;
     generatedSurfaces.push({
       ...measurePart(room, part),
       id: surface?.id ?? createId(),
       layoutPart: part,
       envelopeTypeId: ensured.typeId,
       adjacentSpace: type && getSurfaceDefaults(type).adjacentSpace,
-      depthBelowGradeFt: role === 'basementWall' ? getBasementDepthFt(room) : undefined,
+      depthBelowGradeFt: role === 'basementWall' ? basement.depthFt : undefined,
+      isAssumed: isBelowGrade && basement.isAssumed ? true : undefined,
       isRadiantFloor: surface?.isRadiantFloor,
       openings: surface?.openings ?? [],
     });
   }
   const manualSurfaces = room.surfaces.filter((surface) => !surface.layoutPart);
-  const nextRoom = replaceSurfaces(room, [...generatedSurfaces, ...manualSurfaces]);
+  const nextRoom = replaceSurfaces({ ...room, floorDepthBelowGradeFt }, [
+    ...generatedSurfaces,
+    ...manualSurfaces,
+  ]);
   return saveRoom(typedProject, fitRoomToLayout({ ...nextRoom, layout: room.layout }));
 }

@@ -2,6 +2,7 @@ import { createHouse } from '../../test/support/createHouse';
 import { createDrawnHouse, createTestId, DEN_ID } from '../../test/support/drawnHouse';
 import type { Project } from '../domain/project';
 import { updateRoom } from '../domain/roomEdits';
+import { setFloorDepth } from './basementDepth';
 import { addAreaRoom, addDrawnRoom, getRoomDefaults } from './newRoom';
 
 const emptyHouse = createHouse(0);
@@ -33,13 +34,19 @@ it('inherits the ceiling height, direction and spaces of the last room', () => {
 });
 
 it('gives a second basement room the floor depth of the first', () => {
-  const house = updateRoom(createDrawnHouse({ below: 'basementFloor' }), DEN_ID, (room) => ({
-    ...room,
-    floorDepthBelowGradeFt: 5,
-  }));
+  const house = updateRoom(createDrawnHouse({ below: 'basementFloor' }), DEN_ID, (room) =>
+    setFloorDepth(room, 5),
+  );
   const input = { ...getRoomDefaults(house), name: 'Store', lengthFt: 8, widthFt: 8 };
   const project = addDrawnRoom(house, 'store', input, createTestId);
   expect(project.rooms[1]?.floorDepthBelowGradeFt).toBe(5);
+});
+
+it('marks the depth of a second basement room as assumed while that of the first is', () => {
+  const house = createDrawnHouse({ above: 'conditioned', below: 'basementFloor' });
+  const input = { ...getRoomDefaults(house), name: 'Store', lengthFt: 8, widthFt: 8 };
+  const project = addDrawnRoom(house, 'store', input, createTestId);
+  expect(project.rooms[1]?.surfaces).toMatchObject([{ isAssumed: true }]);
 });
 
 it('generates nothing for a room entered by floor area', () => {

@@ -13,8 +13,9 @@ import {
   type SpaceBelow,
 } from '../domain/roomLayout';
 import type { Foundation } from '../domain/typicalHouse';
+import { findEnteredDepthFt } from './basementDepth';
 import { changeBoundary, getDefaultExposure } from './layoutEdits';
-import { getBasementDepthFt, isDrawnRoom, saveDrawnRoom, type DrawnRoom } from './layoutSurfaces';
+import { isDrawnRoom, saveDrawnRoom, type DrawnRoom } from './layoutSurfaces';
 
 const DEFAULT_CEILING_HEIGHT_FT = 8;
 const HALF_TURN_STEP_COUNT = 4;
@@ -82,7 +83,7 @@ export function addAreaRoom(project: Project, roomId: string, input: AreaRoomInp
   return saveRoom(project, { ...input, id: roomId, surfaces: [] });
 }
 
-/** Appends a room with its ceiling and floor. A basement room inherits the last room's depth. */
+/** Appends a room with its ceiling and floor. A basement room inherits an entered floor depth. */
 export function addDrawnRoom(
   project: Project,
   roomId: string,
@@ -98,9 +99,9 @@ export function addDrawnRoom(
     layout,
     surfaces: [],
   };
-  if (layout.below === 'basementFloor') {
-    room.floorDepthBelowGradeFt =
-      findLastDrawnRoom(project)?.floorDepthBelowGradeFt ?? getBasementDepthFt(room);
+  const lastRoom = findLastDrawnRoom(project);
+  if (lastRoom && layout.below === 'basementFloor') {
+    room.floorDepthBelowGradeFt = findEnteredDepthFt(lastRoom);
   }
   return saveDrawnRoom(project, room, layout, createId);
 }

@@ -161,7 +161,7 @@ function createBasementRoom(footprint: Footprint, ids: RecordIds): Room {
 function isEstimatedRoom({ surfaces, ceilingHeightFt, people, applianceBtuh }: Room): boolean {
   return (
     surfaces.length > 0 &&
-    surfaces.every((surface) => surface.isAssumed) &&
+    surfaces.every((surface) => surface.isAssumed && !surface.layoutPart) &&
     ceilingHeightFt === estimateAssumptions.ceilingHeightFt &&
     people === undefined &&
     applianceBtuh === undefined

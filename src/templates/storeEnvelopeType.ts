@@ -3,7 +3,7 @@ import type { EnvelopeType } from '../domain/envelopeType';
 import type { Project } from '../domain/project';
 import { quantityRules } from '../domain/quantityRules';
 import { findRecord, upsertRecord } from '../domain/records';
-import type { Room, Surface } from '../domain/room';
+import { isCrawlspace, type Room, type Surface } from '../domain/room';
 import { getSlabEdgeFt, spacesBelow } from '../domain/roomLayout';
 import { roundToDecimals, sumValues } from '../units/rounding';
 import { rolesBelow } from './layoutSurfaces';
@@ -24,11 +24,10 @@ function estimateExposedPerimeterFt(project: Project, room: Room, floor: Surface
 
 function updateFloor(project: Project, room: Room, floor: Surface, type: EnvelopeType): Surface {
   const { adjacentSpace, asksForExposedPerimeter } = getSurfaceDefaults(type);
-  const isCrawlspace = adjacentSpace === 'ventedCrawlspace' || adjacentSpace === 'sealedCrawlspace';
   const updatedFloor: Surface = {
     ...floor,
     adjacentSpace,
-    crawlspaceWallUFactor: isCrawlspace ? floor.crawlspaceWallUFactor : undefined,
+    crawlspaceWallUFactor: isCrawlspace(adjacentSpace) ? floor.crawlspaceWallUFactor : undefined,
     exposedPerimeterFt: undefined,
   };
   if (!asksForExposedPerimeter) return updatedFloor;

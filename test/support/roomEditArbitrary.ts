@@ -96,9 +96,7 @@ const surfaceEdit = fc.oneof<fc.MaybeWeightedArbitrary<SurfaceEdit>[]>(
     ),
     weight: 3,
   },
-  fc.constantFrom<SurfaceEdit>(removeOpening, (project, path) =>
-    removeSurface(project, path, createTestId),
-  ),
+  fc.constantFrom<SurfaceEdit>(removeOpening, removeSurface),
 );
 
 function selectItem<T>(items: readonly T[], index: number): T | undefined {

@@ -4,14 +4,16 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Disclosure } from '../../components/Disclosure';
-import { bindField } from '../../components/fields/editor';
+import { bindField, bindUpdate } from '../../components/fields/editor';
 import { NumberField } from '../../components/fields/NumberField';
 import { Grid } from '../../components/Grid';
 import { ValueRow } from '../../components/ValueRow';
 import { quantityRules } from '../../domain/quantityRules';
 import { findRecord } from '../../domain/records';
 import type { Room } from '../../domain/room';
+import { confirmDepth, hasAssumedDepth, setFloorDepth } from '../../templates/basementDepth';
 import { formatNumber } from '../../units/formatQuantity';
+import { DepthField } from './DepthField';
 import { useRoomEditor } from './useRoomEditor';
 import { useRoomsTable } from './useRoomsTable';
 
@@ -41,13 +43,12 @@ export function RoomDetails({ room }: { room: Room }): ReactElement {
           {...bindField(editor, 'applianceBtuh')}
         />
       </Grid>
-      <NumberField
-        label="Floor depth below grade"
-        help="The part of the room under the ground takes in no outside air."
-        isOptional
-        rule={quantityRules.distance}
-        defaultValue={0}
-        {...bindField(editor, 'floorDepthBelowGradeFt')}
+      <DepthField
+        part="floor"
+        onConfirm={
+          room.surfaces.some(hasAssumedDepth) ? () => editor.edit(confirmDepth) : undefined
+        }
+        {...bindUpdate(editor, 'floorDepthBelowGradeFt', setFloorDepth)}
       />
       {row && (
         <Card variant="inset" style={styles.results}>

@@ -8,14 +8,16 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import type { Room, Surface } from '../../domain/room';
 import { isRoomSide } from '../../domain/roomLayout';
 import { useProject } from '../../store/OpenProjectContext';
+import { isBelowGrade } from '../../templates/basementDepth';
 import { isDrawnRoom } from '../../templates/layoutSurfaces';
 import { getOpeningKinds } from '../../templates/openingPresets';
 import { spacing } from '../../theme/metrics';
 import { AssumedSurfaceNotice } from './AssumedSurfaceNotice';
+import { ExposedLengthField } from './ExposedLengthField';
+import { GeneratedDepthField } from './GeneratedDepthField';
 import { OpeningChips } from './OpeningChips';
 import { OpeningRows } from './OpeningRows';
 import { SideExposureControl } from './SideExposureControl';
-import { SideFields } from './SideFields';
 import { SurfaceRow } from './SurfaceRow';
 
 interface SelectedSurfaceCardProps {
@@ -43,8 +45,9 @@ export function SelectedSurfaceCard({ room, surface }: SelectedSurfaceCardProps)
         </Row>
       )}
       <OpeningRows {...{ path, surface }} />
-      {isSide && <SideFields {...{ room, side, surface }} />}
-      {surface.isAssumed && <AssumedSurfaceNotice path={path} />}
+      {isBelowGrade(room, surface) && <GeneratedDepthField {...{ room, surface }} />}
+      {isSide && <ExposedLengthField {...{ room, side }} />}
+      {surface.isAssumed && !surface.layoutPart && <AssumedSurfaceNotice path={path} />}
     </Card>
   );
 }

@@ -17,6 +17,7 @@ import { createNewSurfaceSchema, setSurfaceType } from '../../templates/surfaceE
 import { EditorPage } from '../workspace/EditorPage';
 import { useRecordEditor } from '../workspace/useRecordEditor';
 import { AssumedSurfaceNotice } from './AssumedSurfaceNotice';
+import { GeneratedDetailFields } from './GeneratedDetailFields';
 import { GeneratedSizeCard } from './GeneratedSizeCard';
 import { OrientationFields } from './OrientationFields';
 import { SurfaceDetailFields } from './SurfaceDetailFields';
@@ -65,7 +66,7 @@ export function SurfaceScreen({
       editor={editor}
       onDelete={() => setIsDeleting(true)}
     >
-      {stored?.isAssumed && <AssumedSurfaceNotice path={path} />}
+      {stored?.isAssumed && !layoutPart && <AssumedSurfaceNotice path={path} />}
       <Card>
         <SurfaceTypeField
           value={envelopeTypeId}
@@ -88,7 +89,10 @@ export function SurfaceScreen({
           </Card>
         )}
       </Section>
-      {type && <SurfaceDetailFields key={type.id} {...{ editor, type }} />}
+      {type && !layoutPart && <SurfaceDetailFields key={type.id} {...{ editor, type }} />}
+      {room && stored && layoutPart && (
+        <GeneratedDetailFields {...{ editor, room }} surface={stored} />
+      )}
       {stored && <SurfaceOpenings path={path} surface={stored} />}
       {isDeleting && stored && (
         <ConfirmDialog
@@ -98,7 +102,7 @@ export function SurfaceScreen({
             {
               label: 'Delete',
               isDestructive: true,
-              onPress: () => editProject((project) => removeSurface(project, path, createId)),
+              onPress: () => editProject((project) => removeSurface(project, path)),
             },
           ]}
           onDismiss={() => setIsDeleting(false)}

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { envelopeCategoryLabels } from '../../domain/envelopeLabels';
-import type { EnvelopeCategory, EnvelopeType } from '../../domain/envelopeType';
+import type { EnvelopeType } from '../../domain/envelopeType';
+import { categoriesByEnvelopePart } from '../../domain/project';
 import { findRecord } from '../../domain/records';
 import type { LayoutPart } from '../../domain/roomLayout';
 import { useUnitSystem } from '../../store/AppContext';
 import { useProject } from '../../store/OpenProjectContext';
+import { getEnvelopePart } from '../../templates/layoutSurfaces';
 import { formatThermalFigures } from '../envelope/typeText';
 import { surfaceIcons } from './roomIcons';
 import { TypeField } from './TypeField';
@@ -19,12 +21,6 @@ interface SurfaceTypeFieldProps {
   onChange: (type: EnvelopeType) => void;
 }
 
-function getCategories(layoutPart: LayoutPart | undefined): EnvelopeCategory[] {
-  if (layoutPart === undefined) return ['wall', 'ceiling', 'roof', 'floor'];
-  if (layoutPart === 'above') return ['ceiling', 'roof'];
-  return layoutPart === 'below' ? ['floor'] : ['wall'];
-}
-
 export function SurfaceTypeField({
   value,
   layoutPart,
@@ -34,7 +30,9 @@ export function SurfaceTypeField({
   const navigation = useStackNavigation();
   const unitSystem = useUnitSystem();
   const types = useProject((project) => project.envelopeTypes);
-  const categories = getCategories(layoutPart);
+  const categories = layoutPart
+    ? categoriesByEnvelopePart[getEnvelopePart(layoutPart)]
+    : Object.values(categoriesByEnvelopePart).flat();
   const choices = categories.flatMap((category) =>
     types
       .filter((type) => type.category === category)

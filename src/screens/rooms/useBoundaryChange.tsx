@@ -1,21 +1,41 @@
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import type { Opening } from '../../domain/room';
-import { useServices, useShowToast } from '../../store/AppContext';
+import { findRecord } from '../../domain/records';
+import type { Opening, Surface } from '../../domain/room';
+import { sideExposureLabels } from '../../domain/roomLayoutLabels';
+import { useServices, useShowToast, useUnitSystem } from '../../store/AppContext';
 import { useOpenProjectStore, useProjectActions } from '../../store/OpenProjectContext';
-import { changeBoundary, removesSurface, type BoundaryChange } from '../../templates/layoutEdits';
+import {
+  changeBoundary,
+  getDefaultExposure,
+  listSidesFollowingFloor,
+  removesSurface,
+  type BoundaryChange,
+} from '../../templates/layoutEdits';
 import { findPartSurface, type DrawnRoom } from '../../templates/layoutSurfaces';
 import {
   findOverlappingSurfaces,
   replaceOverlappingSurfaces,
 } from '../../templates/manualSurfaces';
+import { formatCount } from '../../units/formatCount';
+import { OverlapDialog } from './OverlapDialog';
+import { listSurfaceChanges, type SurfaceChange } from './surfaceChanges';
 import { describeOpeningLoss } from './surfaceText';
 
 interface BoundaryChanger {
   requestChange: (change: BoundaryChange) => void;
   /** Render this in the component. */
   dialog: ReactNode;
+}
+
+/** States which walls `change` takes into or out of the ground. Undefined when there are none. */
+function describeWallChange(room: DrawnRoom, change: BoundaryChange): string | undefined {
+  if (change.part !== 'below') return undefined;
+  const wallCount = listSidesFollowingFloor(room.layout, change.space).length;
+  if (wallCount === 0) return undefined;
+  const exposure = sideExposureLabels[getDefaultExposure({ below: change.space })];
+  return `${formatCount(wallCount, 'wall')} changed to ${exposure}`;
 }
 
 /**
@@ -27,12 +47,21 @@ export function useBoundaryChange(room: DrawnRoom): BoundaryChanger {
   const { editProject } = useProjectActions();
   const store = useOpenProjectStore();
   const showToast = useShowToast();
+  const unitSystem = useUnitSystem();
   const [removal, setRemoval] = useState<{ change: BoundaryChange; openings: Opening[] }>();
-  const [overlappingChange, setOverlappingChange] = useState<BoundaryChange>();
+  const [overlap, setOverlap] = useState<{ change: BoundaryChange; changes: SurfaceChange[] }>();
 
   function applyChange(change: BoundaryChange, edit: typeof changeBoundary): void {
-    const message = editProject((project) => edit(project, room.id, change, createId));
+    const refusal = editProject((project) => edit(project, room.id, change, createId));
+    const message = refusal ?? describeWallChange(room, change);
     if (message !== undefined) showToast({ message });
+  }
+
+  function previewReplacement(change: BoundaryChange, overlapping: Surface[]): SurfaceChange[] {
+    const preview = replaceOverlappingSurfaces(store.getState().project, room.id, change, createId);
+    const replacement = findPartSurface(findRecord(preview.rooms, room.id) ?? room, change.part);
+    if (!replacement) return [];
+    return listSurfaceChanges(overlapping, replacement, preview.envelopeTypes, unitSystem);
   }
 
   function requestChange(change: BoundaryChange): void {
@@ -41,7 +70,7 @@ export function useBoundaryChange(room: DrawnRoom): BoundaryChanger {
     if (removesSurface(change) && surface && surface.openings.length > 0) {
       setRemoval({ change, openings: surface.openings });
     } else if (!removesSurface(change) && !surface && overlapping.length > 0) {
-      setOverlappingChange(change);
+      setOverlap({ change, changes: previewReplacement(change, overlapping) });
     } else {
       applyChange(change, changeBoundary);
     }
@@ -61,18 +90,12 @@ export function useBoundaryChange(room: DrawnRoom): BoundaryChanger {
       onDismiss={() => setRemoval(undefined)}
     />
   );
-  const overlapDialog = overlappingChange && (
-    <ConfirmDialog
-      title="This room already has a surface there"
-      message="Replacing it keeps its openings, and its size then follows the diagram. Keeping both counts both."
-      actions={[
-        { label: 'Keep both', onPress: () => applyChange(overlappingChange, changeBoundary) },
-        {
-          label: 'Replace it',
-          onPress: () => applyChange(overlappingChange, replaceOverlappingSurfaces),
-        },
-      ]}
-      onDismiss={() => setOverlappingChange(undefined)}
+  const overlapDialog = overlap && (
+    <OverlapDialog
+      changes={overlap.changes}
+      onKeepBoth={() => applyChange(overlap.change, changeBoundary)}
+      onReplace={() => applyChange(overlap.change, replaceOverlappingSurfaces)}
+      onDismiss={() => setOverlap(undefined)}
     />
   );
   return { requestChange, dialog: removalDialog ?? overlapDialog };

@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Surface } from '../../../src/domain/room';
+import { updateSurface } from '../../../src/domain/roomEdits';
 import { createHouse } from '../../support/createHouse';
 import { enterText, pressControl } from '../../support/renderApp';
 import { renderRoom } from '../../support/renderRoom';
 
 /** The house's first room has a 160 ft² south wall with two windows, added by hand. */
-async function drawRoomAndExposeSouthSide() {
-  const loadProject = await renderRoom(createHouse(1));
+async function drawRoomAndExposeSouthSide(wallDetails: Partial<Surface> = {}) {
+  const path = { roomId: 'room-1', surfaceId: 'room-1-wall-1' };
+  const house = updateSurface(createHouse(1), path, (wall) => ({ ...wall, ...wallDetails }));
+  const loadProject = await renderRoom(house);
   await pressControl('Draw from length and width');
   await enterText('Length', '22');
   await enterText('Width', '16');
@@ -24,6 +28,26 @@ it('replaces a wall added by hand, and keeps its type and openings', async () =>
   expect(await loadSouthWalls()).toMatchObject([
     { grossAreaFt2: 176, envelopeTypeId: 'wall', openings: [{ areaFt2: 15 }, { areaFt2: 15 }] },
   ]);
+});
+
+it('says that replacing changes only the area of a garage wall', async () => {
+  await drawRoomAndExposeSouthSide({ adjacentSpace: 'garage' });
+  expect(screen.getByLabelText(/: from .* to /).props['aria-label']).toBe(
+    'Gross area: from 160 ft² to 176 ft²',
+  );
+});
+
+it('says when the diagram cannot keep what is on the other side', async () => {
+  await drawRoomAndExposeSouthSide({ adjacentSpace: 'unconditioned' });
+  expect(screen.getByText('Unconditioned space → Outdoors')).toBeTruthy();
+});
+
+it('says that replacing a slab with a floor over the garage changes its type', async () => {
+  await drawRoomAndExposeSouthSide();
+  await pressControl('Cancel');
+  await pressControl(/^Below: /);
+  await pressControl(/^Garage,/);
+  expect(screen.getByLabelText(/^Type: from Slab, R-10 edge to /)).toBeTruthy();
 });
 
 it('keeps both walls when asked to', async () => {

@@ -98,6 +98,28 @@ it('puts a tapped side of a basement below grade, at the typed depth', async () 
   expect(getDen(project).floorDepthBelowGradeFt).toBe(5);
 });
 
+it('marks the depth of a basement wall as assumed until it is confirmed', async () => {
+  const loadProject = await renderRoom(createDrawnHouse({ below: 'basementFloor' }));
+  await pressControl(/^North side/);
+  await pressControl('Confirm the depth');
+  expect(screen.queryByLabelText('Confirm the depth')).toBeNull();
+  expect(getDenSurface(await loadProject(), 'top').isAssumed).toBeUndefined();
+});
+
+it('asks for the depth of a basement room that has no walls', async () => {
+  const loadProject = await renderRoom(createDrawnHouse({ below: 'basementFloor' }));
+  await pressControl(/^Select Floor/);
+  await enterText('Floor depth below grade', '6');
+  expect(getDen(await loadProject()).floorDepthBelowGradeFt).toBe(6);
+});
+
+it('says that the walls go below grade with the floor', async () => {
+  await renderRoom(createDrawnHouseWithWindow());
+  await pressControl(/^Below: /);
+  await pressControl(/^Basement floor,/);
+  expect(screen.getByText('1 wall changed to Below grade')).toBeTruthy();
+});
+
 it('changes what is below', async () => {
   const loadProject = await renderRoom(createDrawnHouse());
   await pressControl(/^Below: /);
