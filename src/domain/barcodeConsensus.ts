@@ -1,5 +1,5 @@
 /** One camera frame can misread a character, so a value must repeat before it is offered. */
-export const REQUIRED_FRAME_COUNT = 3;
+const REQUIRED_FRAME_COUNT = 3;
 
 /** The latest run of equal consecutive frames. */
 export interface BarcodeConsensus {

@@ -28,12 +28,6 @@ export interface ServiceStatus {
   nextService: NextService | undefined;
 }
 
-export const dueStateLabels: Record<DueState, string> = {
-  overdue: 'Overdue',
-  dueSoon: 'Due soon',
-  scheduled: 'Up to date',
-};
-
 /** Returns a copy with the newest entry first. Of entries on one day, the last added is first. */
 export function sortMaintenanceEntries(entries: readonly MaintenanceEntry[]): MaintenanceEntry[] {
   return entries
@@ -57,7 +51,7 @@ export function getServiceStatus(
 
 /** The short label of a list card: `Overdue`, `Due today`, `Due in 3 weeks`. */
 export function formatDueBadge(nextService: NextService): string {
-  return nextService.state === 'overdue' ? dueStateLabels.overdue : describeDueDate(nextService);
+  return nextService.state === 'overdue' ? 'Overdue' : describeDueDate(nextService);
 }
 
 /** The label of a unit's detail: `26 days overdue`, `Due tomorrow`, `Due in 5 months`. */

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AccessNotice } from '../../components/AccessNotice';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,7 +19,6 @@ import { useTaskRunner } from '../../store/useTaskRunner';
 import { useToday } from '../../store/useToday';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
-import { AccessNotice } from './AccessNotice';
 import { EquipmentDetail } from './detail/EquipmentDetail';
 import { useAddEquipment } from './equipmentNavigation';
 import { EquipmentList } from './list/EquipmentList';

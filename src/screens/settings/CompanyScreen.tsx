@@ -86,6 +86,7 @@ export function CompanyScreen(): ReactElement {
         </Section>
       </ScrollPage>
       <PageFooter error={saveStatus === 'failed' ? SAVE_FAILURE_MESSAGE : undefined}>
+        <Button label="Cancel" onPress={navigation.goBack} />
         <Button
           label="Save"
           variant="primary"

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
+import { AccessNotice } from '../../../components/AccessNotice';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
 import { Grid } from '../../../components/Grid';
 import { equipmentFieldLabels } from '../../../domain/equipment';
 import type { EquipmentFormValues } from '../../../domain/equipmentForm';
-import { AccessNotice } from '../AccessNotice';
 import { FormTextField } from '../FormTextField';
 import { NameplateScanner } from '../scanner/NameplateScanner';
 import { useScanner } from '../scanner/useScanner';

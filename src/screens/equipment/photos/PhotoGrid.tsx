@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { AccessNotice } from '../../../components/AccessNotice';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
@@ -9,7 +10,6 @@ import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
 import { BORDER_WIDTH, radii, spacing } from '../../../theme/metrics';
 import { createStylesHook, useTheme } from '../../../theme/ThemeProvider';
-import { AccessNotice } from '../AccessNotice';
 import { StoredPhoto } from './StoredPhoto';
 import { usePhotoPicker } from './usePhotoPicker';
 

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import type { AccessProblem } from '../../../components/AccessNotice';
 import type { ImageOptions, ImageSource } from '../../../services/ImagePicker';
 import { useServices } from '../../../store/AppContext';
 import { useTaskRunner } from '../../../store/useTaskRunner';
-import type { AccessProblem } from '../AccessNotice';
 
 /** A nameplate 150 mm wide across half of the frame keeps about 7 px per millimeter. */
 const photoOptions: ImageOptions = { maxSidePx: 2048, format: 'jpeg' };

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import type { AccessProblem } from '../../../components/AccessNotice';
 import { useServices } from '../../../store/AppContext';
 import { useTaskRunner } from '../../../store/useTaskRunner';
-import type { AccessProblem } from '../AccessNotice';
 
 export interface ScannerState {
   isOpen: boolean;

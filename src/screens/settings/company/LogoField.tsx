@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
+import { AccessNotice } from '../../../components/AccessNotice';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Column } from '../../../components/Column';
-import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import type { ImageOptions } from '../../../services/ImagePicker';
 import { useServices } from '../../../store/AppContext';
@@ -20,7 +20,7 @@ interface LogoFieldProps {
 }
 
 export function LogoField({ fileName, onStore, onChange }: LogoFieldProps): ReactElement {
-  const { imagePicker, openSystemSettings } = useServices();
+  const { imagePicker } = useServices();
   const runTask = useTaskRunner();
   const [isDenied, setIsDenied] = useState(false);
 
@@ -44,16 +44,7 @@ export function LogoField({ fileName, onStore, onChange }: LogoFieldProps): Reac
         ) : null}
       </Row>
       {isDenied && (
-        <Notice
-          tone="warning"
-          title="Photo access is off"
-          message="Allow Loadstead to use your photos to choose a logo."
-        >
-          <Chip
-            label="Open settings"
-            onPress={() => runTask('Settings could not be opened.', openSystemSettings)}
-          />
-        </Notice>
+        <AccessNotice problem="libraryDenied" message="Allow Loadstead to use your photos to choose a logo." />
       )}
     </Column>
   );

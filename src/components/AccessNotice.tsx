@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '../../components/Chip';
-import { Notice } from '../../components/Notice';
-import { useServices } from '../../store/AppContext';
-import { useTaskRunner } from '../../store/useTaskRunner';
+import { useServices } from '../store/AppContext';
+import { useTaskRunner } from '../store/useTaskRunner';
+import { Chip } from './Chip';
+import { Notice } from './Notice';
 
 const problemTitles = {
   cameraDenied: 'Camera access is off',
@@ -19,6 +19,7 @@ interface AccessNoticeProps {
   onDismiss?: () => void;
 }
 
+/** Says that the camera or the photo library cannot be used, and links to the system settings. */
 export function AccessNotice({ problem, message, onDismiss }: AccessNoticeProps): ReactElement {
   const { openSystemSettings } = useServices();
   const runTask = useTaskRunner();
