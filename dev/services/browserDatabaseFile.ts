@@ -7,6 +7,7 @@ import { hasPreviewFlag, throwIfFailing } from './previewFlags';
 
 const DATABASE_NAME = 'loadstead.db';
 const FUTURE_SCHEMA_VERSION = 9999;
+const SLOW_READ_DELAY_MS = 2000;
 
 /** Is not persisted, so the stored database is intact once the flag is removed. */
 async function openNewerDatabase(): Promise<SqlDatabase> {
@@ -27,6 +28,13 @@ export function createBrowserDatabaseFile(files: BrowserFiles): DatabaseFile {
       });
       return {
         ...database,
+        async query(sql, parameters) {
+          if (hasPreviewFlag('slow=read')) {
+            await new Promise((resolve) => setTimeout(resolve, SLOW_READ_DELAY_MS));
+          }
+          throwIfFailing('read');
+          return database.query(sql, parameters);
+        },
         async run(sql, parameters) {
           throwIfFailing('write');
           await database.run(sql, parameters);

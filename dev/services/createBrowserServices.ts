@@ -42,6 +42,7 @@ export async function createBrowserServices(): Promise<Services> {
       getItem: async (key) => localStorage.getItem(key),
       async setItem(key, value) {
         throwIfFailing('write');
+        throwIfFailing('settings');
         localStorage.setItem(key, value);
       },
     },

@@ -1,11 +1,12 @@
 /**
- * The operations that `?fail=` makes fail. `newer` opens a database from a later release, and
- * `render` throws while the barcode scanner renders.
+ * The operations that `?fail=` makes fail. `newer` opens a database from a later release,
+ * `settings` fails only the writes of preferences, and `render` throws while the scanner renders.
  */
-export type FailureName = 'open' | 'newer' | 'write' | 'print' | 'share' | 'render';
+type FailureName = 'open' | 'newer' | 'read' | 'write' | 'settings' | 'print' | 'share' | 'render';
 
 type PreviewFlag =
   | `fail=${FailureName}`
+  | 'slow=read'
   | 'camera=denied'
   | 'camera=unavailable'
   | 'photos=denied'

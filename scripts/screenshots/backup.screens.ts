@@ -9,6 +9,7 @@ import {
 } from '../../test/browser/support/preview';
 import { createHouse } from '../../test/support/createHouse';
 import { captureScreen, scrollToText } from './captureScreen';
+import { setPreviewFlag } from './setPreviewFlag';
 
 const house = { ...createHouse(), id: 'sample-alder' };
 const cottage = {
@@ -65,15 +66,11 @@ test('backup and restore', async ({ browser, page }) => {
   await pressControl(page, 'Replace all');
   await pressControl(page, 'Restore');
   await captureScreen(page, 'backup-confirm-replace');
-  await page.evaluate(() =>
-    history.replaceState(null, '', `?${location.search.slice(1)}&fail=write`),
-  );
+  await setPreviewFlag(page, 'fail=write');
   await pressControl(page, 'Replace');
   await getControl(page, 'Retry').waitFor();
   await captureScreen(page, 'backup-import-failed');
-  await page.evaluate(() =>
-    history.replaceState(null, '', location.search.replace('&fail=write', '')),
-  );
+  await setPreviewFlag(page, 'fail=write', false);
   await pressControl(page, 'Retry');
   await getControl(page, 'Done').waitFor();
   await captureScreen(page, 'backup-imported');
@@ -97,6 +94,28 @@ test('import progress', async ({ page }) => {
   await pressControl(page, 'Restore');
   await page.getByText('33%').waitFor();
   await captureScreen(page, 'backup-importing');
+});
+
+test('an unfinished import', async ({ page }) => {
+  await launchApp(page, { projects: [house], settings: { units: 'SI' } });
+  await pressControl(page, 'Settings');
+  await pressControl(page, /^Back up,/);
+  const backup = await downloadFile(page, 'Save to files');
+  await pickFile(page, /^Restore,/, backup);
+  await captureScreen(page, 'backup-already-here');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'IP');
+  await pickFile(page, /^Restore,/, backup);
+  await setPreviewFlag(page, 'fail=settings');
+  await pressControl(page, 'Restore');
+  await captureScreen(page, 'backup-import-unfinished');
+  await page.reload();
+  await getControl(page, 'Later').waitFor();
+  await captureScreen(page, 'backup-unfinished-dialog');
+  await pressControl(page, 'Later');
+  await pressControl(page, 'Settings');
+  await scrollToText(page, 'Your data');
+  await captureScreen(page, 'backup-unfinished-notice');
 });
 
 test('rendering error', async ({ context }) => {

@@ -11,8 +11,9 @@ import {
   pressControl,
   test,
 } from '../../test/browser/support/preview';
-import { createEntry, createUnit } from '../../test/support/createUnit';
+import { createEntry, createFurnace, createUnit } from '../../test/support/createUnit';
 import { captureScreen, scrollToText } from './captureScreen';
+import { setPreviewFlag } from './setPreviewFlag';
 
 /** Draws a nameplate in the page, and returns it as a PNG. */
 async function drawNameplate(page: Page) {
@@ -42,13 +43,6 @@ async function addPhoto(page: Page) {
   const chooser = page.waitForEvent('filechooser');
   await pressControl(page, 'Choose from library');
   await (await chooser).setFiles({ name: 'nameplate.png', mimeType: 'image/png', buffer });
-}
-
-async function setPreviewFlag(page: Page, flag: string) {
-  await page.evaluate(
-    (text) => history.replaceState(null, '', `?${location.search.slice(1)}&${text}`),
-    flag,
-  );
 }
 
 test('list, detail and log', async ({ page }) => {
@@ -84,7 +78,6 @@ test('list, detail and log', async ({ page }) => {
   await pressControl(page, 'Close');
   await pressControl(page, 'Add entry');
   await pressControl(page, 'Annual service');
-  await pressControl(page, '+1 year');
   await captureScreen(page, 'equipment-entry');
   await setPreviewFlag(page, 'fail=write');
   await pressControl(page, 'Save');
@@ -105,7 +98,7 @@ test('editor', async ({ page }) => {
   await getControl(page, 'Use as serial').waitFor();
   await captureScreen(page, 'equipment-scan-confirmation');
   await pressControl(page, 'Use as serial');
-  await enterText(page, 'Make', 'Trane');
+  await enterText(page, 'Make', 'T');
   await enterText(page, 'Model', '4TWR4036');
   await enterText(page, 'Install date', '3/4/2021');
   await pressControl(page, 'Save');
@@ -152,8 +145,43 @@ test('long names, many rows and a missing photo', async ({ page }) => {
   await captureScreen(page, 'equipment-long-list');
   await pressControl(page, /^Open Mitsubishi/);
   await captureScreen(page, 'equipment-long-detail');
+  await pressControl(page, 'More actions');
+  await captureScreen(page, 'equipment-menu');
   await pressControl(page, 'Delete unit');
   await captureScreen(page, 'equipment-delete');
   await pressControl(page, 'Cancel');
+  await scrollToText(page, 'Photos');
   await captureScreen(page, 'equipment-photo-missing');
+});
+
+test('loading and read failures', async ({ page }) => {
+  await launchApp(page, { equipment: [createUnit()] });
+  await getControl(page, 'New project').waitFor();
+  await setPreviewFlag(page, 'slow=read');
+  await setPreviewFlag(page, 'fail=read');
+  await pressControl(page, 'Equipment');
+  await captureScreen(page, 'equipment-loading');
+  await setPreviewFlag(page, 'slow=read', false);
+  await getControl(page, 'Retry').waitFor();
+  await captureScreen(page, 'equipment-list-failed');
+  await setPreviewFlag(page, 'fail=read', false);
+  await pressControl(page, 'Retry');
+  await getControl(page, /^Open Carrier/).waitFor();
+  await pressControl(page, /^Service due/);
+  await captureScreen(page, 'equipment-none-due');
+});
+
+test('a record that fails to load', async ({ page }) => {
+  await launchApp(page, { equipment: [createUnit(), createFurnace()] });
+  await pressControl(page, 'Equipment');
+  await getControl(page, /^Open Goodman/).waitFor();
+  await setPreviewFlag(page, 'fail=read');
+  await pressControl(page, /^Open Goodman/);
+  await captureScreen(page, 'equipment-detail-failed');
+  await setPreviewFlag(page, 'fail=read', false);
+  await pressControl(page, 'Retry');
+  await getControl(page, 'Edit').waitFor();
+  await setPreviewFlag(page, 'fail=read');
+  await pressControl(page, 'Edit');
+  await captureScreen(page, 'equipment-editor-failed');
 });

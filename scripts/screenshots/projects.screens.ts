@@ -13,6 +13,7 @@ import {
 } from '../../test/browser/support/preview';
 import { createHouse } from '../../test/support/createHouse';
 import { captureScreen, scrollToText } from './captureScreen';
+import { setPreviewFlag } from './setPreviewFlag';
 
 async function waitForTotals(page: Page) {
   await getControl(page, /^More actions/).waitFor();
@@ -75,6 +76,27 @@ test('unusual cards in SI', async ({ page }) => {
   await launchApp(page, { projects, settings: { units: 'SI' } });
   await waitForTotals(page);
   await captureScreen(page, 'projects-list-unusual');
+  await pressControl(page, /^More actions for The Montgomery/);
+  await pressControl(page, 'Delete');
+  await captureScreen(page, 'projects-delete-long-name');
+  await pressControl(page, 'Cancel');
+  await pressControl(page, 'New project');
+  await pressControl(page, /^City: /);
+  await enterText(page, 'Search cities', 'ottawa on');
+  await pressControl(page, /^Ottawa, ON/);
+  await pressControl(page, 'More detail: local design conditions');
+  await scrollToText(page, 'Design conditions');
+  await captureScreen(page, 'projects-new-si');
+});
+
+test('loading and a read failure', async ({ page }) => {
+  await launchApp(page, { projects: [createHouse()] }, ['slow=read']);
+  await captureScreen(page, 'projects-loading');
+  await setPreviewFlag(page, 'slow=read', false);
+  await waitForTotals(page);
+  await setPreviewFlag(page, 'fail=read');
+  await pressControl(page, 'Name');
+  await captureScreen(page, 'projects-list-failed');
 });
 
 test('an open project', async ({ page }) => {
