@@ -69,6 +69,16 @@ export function formatEquipmentName(unit: Pick<Equipment, 'type' | 'make' | 'mod
   return `${unit.make} ${unit.model}`.trim() || equipmentTypeLabels[unit.type];
 }
 
+/** The line over a unit's name: its type, unless that is already the name, and its `site`. */
+export function formatEquipmentCaption(
+  unit: Pick<Equipment, 'type' | 'make' | 'model'>,
+  site: string | undefined,
+): string {
+  const typeLabel = equipmentTypeLabels[unit.type];
+  if (formatEquipmentName(unit) !== typeLabel) return joinDetails([typeLabel, site]);
+  return site ?? 'No make or model';
+}
+
 export const equipmentFieldLabels = {
   type: 'Type',
   make: 'Make',

@@ -2,8 +2,10 @@ import { addCalendarMonths, type CalendarDate } from './calendarDate';
 import { maintenanceEntrySchema, type MaintenanceEntry } from './equipment';
 import { getServiceStatus } from './serviceStatus';
 
+export const ANNUAL_SERVICE = 'Annual service';
+
 export const commonWorkItems = [
-  'Annual service',
+  ANNUAL_SERVICE,
   'Filter change',
   'Coil cleaning',
   'Refrigerant check',
@@ -11,10 +13,9 @@ export const commonWorkItems = [
   'Installation',
 ];
 
-export const serviceIntervals = [
-  { label: '+6 months', monthCount: 6 },
-  { label: '+1 year', monthCount: 12 },
-];
+export const annualInterval = { label: '+1 year', monthCount: 12 };
+
+export const serviceIntervals = [{ label: '+6 months', monthCount: 6 }, annualInterval];
 
 /** Parses the form's values: applies the rules of `maintenanceEntrySchema`, and trims the text. */
 export const maintenanceFormSchema = maintenanceEntrySchema

@@ -61,7 +61,8 @@ test('controls of the project list, equipment and settings', async ({ page }) =>
   await pressAndAudit(page, /^More actions/, 'Close', 'New project', /^City: /, 'Close', 'Back');
   await pressAndAudit(page, 'Settings', /^Back up,/, 'Close', 'Data credits', 'Back');
   await pressAndAudit(page, 'Equipment', 'Project or site', 'Close', /^Open Carrier/);
-  await pressAndAudit(page, 'Share', 'Close', 'Delete unit', 'Cancel', 'Add entry', 'Back');
+  await pressAndAudit(page, 'Share', 'Close', 'More actions', 'Delete unit', 'Cancel');
+  await pressAndAudit(page, 'Add entry', 'Back');
   await pressAndAudit(page, /^Edit( unit)?$/, /^Project:/, 'Close');
 });
 

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
+import { IconTile } from '../../components/IconTile';
 import { useIsTyping } from '../../components/keypad/useIsTyping';
 import { Row } from '../../components/Row';
 import { TabHeader } from '../../components/TabHeader';
@@ -23,7 +24,7 @@ import { EquipmentDetail } from './detail/EquipmentDetail';
 import { useAddEquipment } from './equipmentNavigation';
 import { EquipmentList } from './list/EquipmentList';
 import { FilterBar } from './list/FilterBar';
-import { emptyListFilter } from './list/listFilter';
+import { emptyListFilter, type EquipmentScope } from './list/listFilter';
 import { NoMatchState } from './list/NoMatchState';
 import { useEquipmentSummaries } from './list/useEquipmentSummaries';
 import { useSelection, type EquipmentTabParameters } from './list/useSelection';
@@ -68,6 +69,12 @@ export function EquipmentScreen({
     });
   }
 
+  /** A new unit starts in the filter's scope. The other filters would hide it after Save. */
+  function startNewUnit(scope?: EquipmentScope): void {
+    setFilter({ ...emptyListFilter, scope });
+    addEquipment({ projectId: scope?.projectId, site: scope?.site });
+  }
+
   if (unitCount.data === 0) {
     return (
       <Column fills>
@@ -77,7 +84,7 @@ export function EquipmentScreen({
           title="No equipment recorded"
           message="Keep each unit’s nameplate, photos and service history in one place."
         >
-          <Button label="Add" icon="plus" variant="primary" onPress={() => addEquipment()} />
+          <Button label="Add" icon="plus" variant="primary" onPress={() => startNewUnit()} />
         </EmptyState>
       </Column>
     );
@@ -95,9 +102,7 @@ export function EquipmentScreen({
         label="Add"
         icon="plus"
         variant="primary"
-        onPress={() =>
-          addEquipment({ projectId: filter.scope?.projectId, site: filter.scope?.site })
-        }
+        onPress={() => startNewUnit(filter.scope)}
         style={!isTablet && styles.action}
       />
     </>
@@ -134,6 +139,7 @@ export function EquipmentScreen({
         )}
         {isSplit && detailId === undefined && (
           <Card style={styles.emptyPane}>
+            <IconTile icon="hvac" size={56} />
             <AppText color="secondaryText" align="center">
               A unit’s nameplate, log and photos appear here.
             </AppText>
@@ -153,7 +159,7 @@ export function EquipmentScreen({
 const styles = StyleSheet.create({
   panes: { flex: 1 },
   splitList: { width: SPLIT_LIST_WIDTH },
-  emptyPane: { flex: 1, justifyContent: 'center', marginBottom: spacing.lg },
+  emptyPane: { flex: 1, alignItems: 'center', justifyContent: 'center', marginBottom: spacing.lg },
   thumbBar: { paddingVertical: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -42,7 +42,13 @@ export function MediaOverlay({
         <StatusBar style="light" />
         <View style={StyleSheet.absoluteFill}>{children}</View>
         <Row style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-          <AppText variant="title" role="heading" color="onPanel" style={styles.title}>
+          <AppText
+            variant="title"
+            role="heading"
+            color="onPanel"
+            maxScale={1.3}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon="close" label="Close" color="onPanel" onPress={onDismiss} />

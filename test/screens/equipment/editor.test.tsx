@@ -55,6 +55,14 @@ describe('saving', () => {
     ]);
   });
 
+  it('stores a make that was completed from its first letters', async () => {
+    const services = await renderNewUnit();
+    await enterText('Make', 'Mi');
+    await pressControl('Use Mitsubishi');
+    await pressControl('Save');
+    expect(await readStoredUnits(services)).toMatchObject([{ make: 'Mitsubishi' }]);
+  });
+
   it('refuses a unit without a type', async () => {
     const services = await renderEquipmentTab();
     await pressControl('Add');
@@ -160,6 +168,7 @@ describe('site and project', () => {
     const equipment = [createUnit({ projectId: project.id })];
     await renderEquipmentTab({ projects: [project], equipment });
     await openUnit('Carrier');
+    await pressControl('More actions');
     await pressControl('Add another at this site');
     expect(getInput('Site')).toHaveDisplayValue('14 Alder Street');
     expect(screen.getByLabelText('Project: Miller')).toBeOnTheScreen();

@@ -107,6 +107,35 @@ describe('filters', () => {
   });
 });
 
+describe('a filtered list', () => {
+  it('shows a new unit that the search would hide', async () => {
+    await renderEquipmentTab({ equipment, size: 'tablet' });
+    await enterText(SEARCH_LABEL, 'lennox');
+    await startNewUnit();
+    await enterText('Make', 'Amana');
+    await pressControl('Save');
+    expect(getListedMakes()).toContain('Amana');
+  });
+
+  it('starts a new unit at its site', async () => {
+    await renderEquipmentTab({ equipment });
+    await pressControl('Project or site');
+    await pressControl('220 Birch Lane, Site');
+    await startNewUnit();
+    expect(getInput('Site')).toHaveDisplayValue('220 Birch Lane');
+  });
+
+  it('names its site once the last unit there is deleted', async () => {
+    await renderEquipmentTab({ equipment, size: 'tablet' });
+    await pressControl('Project or site');
+    await pressControl('220 Birch Lane, Site');
+    await pressControl('More actions');
+    await pressControl('Delete unit');
+    await pressControl('Delete');
+    expect(screen.getByText('No unit is recorded for “220 Birch Lane”.')).toBeOnTheScreen();
+  });
+});
+
 describe('Scan to find', () => {
   it('opens the unit that has the scanned serial number', async () => {
     const services = await renderEquipmentTab({ equipment });
@@ -188,6 +217,7 @@ describe('list and detail', () => {
     async (size) => {
       await renderEquipmentTab({ equipment, size });
       await openUnit('Goodman');
+      await pressControl('More actions');
       await pressControl('Delete unit');
       await pressControl('Delete');
       expect(getListedMakes()).toEqual(['Carrier']);

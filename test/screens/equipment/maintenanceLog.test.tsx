@@ -17,10 +17,10 @@ async function renderLog(maintenanceEntries: MaintenanceEntry[] = []) {
   return services;
 }
 
-async function renderNewEntry() {
+async function renderNewEntry(workItem = 'Annual service') {
   const services = await renderLog();
   await pressControl('Add entry');
-  await pressControl('Annual service');
+  await pressControl(workItem);
   return services;
 }
 
@@ -75,9 +75,34 @@ describe('the next due date', () => {
     ['+6 months', '2027-07-10'],
     ['+1 year', '2028-01-10'],
   ])('is set by "%s"', async (label, nextDue) => {
-    const services = await renderNewEntry();
+    const services = await renderNewEntry('Repair');
     await pressControl(label);
     expect(await saveAndReadLog(services)).toMatchObject([{ nextDue }]);
+  });
+
+  it.each([
+    ['Annual service', '2028-01-10'],
+    ['Repair', '2027-03-01'],
+  ])('after "%s" is %s on a unit that was due on 2027-03-01', async (workItem, nextDue) => {
+    const services = await renderLog([createEntry({ nextDue: '2027-03-01' })]);
+    await pressControl('Add entry');
+    await pressControl(workItem);
+    expect((await saveAndReadLog(services))?.at(-1)).toMatchObject({ work: workItem, nextDue });
+  });
+
+  it('keeps an interval chosen before "Annual service"', async () => {
+    const services = await renderLog();
+    await pressControl('Add entry');
+    await pressControl('+6 months');
+    await pressControl('Annual service');
+    expect(await saveAndReadLog(services)).toMatchObject([{ nextDue: '2027-07-10' }]);
+  });
+
+  it('stays as stored when "Annual service" is added to an earlier entry', async () => {
+    const services = await renderLog([createEntry({ work: 'Repair', nextDue: '2026-03-01' })]);
+    await pressControl(/^Edit entry/);
+    await pressControl('Annual service');
+    expect(await saveAndReadLog(services)).toMatchObject([{ nextDue: '2026-03-01' }]);
   });
 
   it('is picked from the calendar', async () => {

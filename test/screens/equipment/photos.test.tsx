@@ -88,6 +88,7 @@ describe('photo files', () => {
 
   it('are deleted with the unit', async () => {
     const services = await renderUnitWithPhoto();
+    await pressControl('More actions');
     await pressControl('Delete unit');
     await pressControl('Delete');
     expect(await listImages(services)).toEqual([]);

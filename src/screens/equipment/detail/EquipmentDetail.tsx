@@ -1,13 +1,12 @@
 import { useCallback, useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { Column } from '../../../components/Column';
-import { EmptyState } from '../../../components/EmptyState';
 import { FailureState } from '../../../components/FailureState';
 import { LoadingState } from '../../../components/LoadingState';
 import type { Storage } from '../../../storage/openStorage';
 import { UnreadableRecordError } from '../../../storage/storageErrors';
 import { useStorageQuery } from '../../../store/useStorageQuery';
-import { DeleteEquipmentButton } from './DeleteEquipmentButton';
+import { DamagedRecordState } from './DamagedRecordState';
 import { EquipmentRecord } from './EquipmentRecord';
 
 interface EquipmentDetailProps {
@@ -48,15 +47,7 @@ export function EquipmentDetail({
     if (!(query.error instanceof UnreadableRecordError)) {
       return <FailureState title="This unit could not be loaded" onRetry={query.retry} />;
     }
-    return (
-      <EmptyState
-        drawing="warning"
-        title="This record is damaged"
-        message="Your other equipment is safe. Restore this unit from a backup, or delete it."
-      >
-        <DeleteEquipmentButton equipmentId={equipmentId} name="this unit" />
-      </EmptyState>
-    );
+    return <DamagedRecordState equipmentId={equipmentId} />;
   }
 
   return <Column fills>{renderContent()}</Column>;

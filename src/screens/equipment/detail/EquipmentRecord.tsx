@@ -4,21 +4,22 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
+import { Column } from '../../../components/Column';
 import { Divider } from '../../../components/Divider';
-import { Grid } from '../../../components/Grid';
 import { PageFooter } from '../../../components/PageFooter';
+import { Row } from '../../../components/Row';
 import { ScrollPage } from '../../../components/ScrollPage';
 import { Section } from '../../../components/Section';
 import { useStackNavigation } from '../../../components/useStackNavigation';
-import { formatEquipmentName, type Equipment } from '../../../domain/equipment';
+import type { Equipment } from '../../../domain/equipment';
 import { useServices } from '../../../store/AppContext';
 import { useTaskRunner } from '../../../store/useTaskRunner';
 import { spacing } from '../../../theme/metrics';
-import { useAddEquipment } from '../equipmentNavigation';
+import { useLayout } from '../../../theme/useLayout';
 import { MaintenanceTimeline } from '../maintenance/MaintenanceTimeline';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { useUpdateEquipment } from '../useUpdateEquipment';
-import { DeleteEquipmentButton } from './DeleteEquipmentButton';
+import { EquipmentMenuButton } from './EquipmentMenuButton';
 import { FactsCard } from './FactsCard';
 import { NameplatePanel } from './NameplatePanel';
 import { ShareButton } from './ShareButton';
@@ -29,13 +30,13 @@ interface EquipmentRecordProps {
   isPane: boolean;
 }
 
-/** On a screen of its own, the main actions stand in a footer, within reach of the thumb. */
+/** On a phone, the actions stand in a footer, within reach of the thumb. */
 export function EquipmentRecord({ unit, projectName, isPane }: EquipmentRecordProps): ReactElement {
-  const { id: equipmentId, projectId, site } = unit;
+  const equipmentId = unit.id;
+  const { isTablet } = useLayout();
   const navigation = useStackNavigation();
   const { createId } = useServices();
   const runTask = useTaskRunner();
-  const addEquipment = useAddEquipment();
   const updateEquipment = useUpdateEquipment(equipmentId);
 
   function addEntry(): void {
@@ -61,15 +62,17 @@ export function EquipmentRecord({ unit, projectName, isPane }: EquipmentRecordPr
     />
   );
   const shareButton = <ShareButton unit={unit} projectName={projectName} />;
+  const menuButton = <EquipmentMenuButton unit={unit} />;
   return (
     <>
-      <ScrollPage isForm={!isPane} contentStyle={[styles.content, isPane && styles.pane]}>
+      <ScrollPage contentStyle={[styles.content, isPane && styles.pane]}>
         <NameplatePanel unit={unit} />
         <FactsCard unit={unit} projectName={projectName}>
-          {isPane && (
+          {isTablet && (
             <>
               {editButton}
               {shareButton}
+              {menuButton}
             </>
           )}
         </FactsCard>
@@ -90,19 +93,14 @@ export function EquipmentRecord({ unit, projectName, isPane }: EquipmentRecordPr
             <PhotoGrid fileNames={unit.photoFileNames} onAdd={addPhoto} onView={viewPhoto} />
           </Section>
         </Card>
-        <Grid minItemWidth={220}>
-          <Button
-            label="Add another at this site"
-            icon="plus"
-            onPress={() => addEquipment({ projectId, site })}
-          />
-          <DeleteEquipmentButton equipmentId={equipmentId} name={formatEquipmentName(unit)} />
-        </Grid>
       </ScrollPage>
-      {!isPane && (
+      {!isTablet && (
         <PageFooter>
-          {editButton}
-          {shareButton}
+          <Row>
+            <Column fills>{editButton}</Column>
+            <Column fills>{shareButton}</Column>
+            {menuButton}
+          </Row>
         </PageFooter>
       )}
     </>

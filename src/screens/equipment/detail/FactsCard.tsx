@@ -11,8 +11,10 @@ import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { splitCapacity } from './splitCapacity';
 
-/** Two facts fit across a phone, and four beside the buttons of the split view. */
-const minFactWidths = { alone: 130, besideButtons: 100 };
+/** Without buttons the facts form two columns across a phone. */
+const MIN_FACT_WIDTH = 130;
+/** The buttons wrap below facts that would be narrower than this. */
+const MIN_FACTS_WIDTH = 240;
 
 interface FactsCardProps extends PropsWithChildren {
   unit: Equipment;
@@ -22,7 +24,7 @@ interface FactsCardProps extends PropsWithChildren {
 /** The fields that `NameplatePanel` does not show in full. Its children are buttons. */
 export function FactsCard({ unit, projectName, children }: FactsCardProps): ReactElement {
   const { fontScale } = useTheme();
-  const minFactWidth = fontScale * (children ? minFactWidths.besideButtons : minFactWidths.alone);
+  const minFactWidth = children ? 0 : fontScale * MIN_FACT_WIDTH;
   const { installDate } = unit;
   const facts = [
     [equipmentFieldLabels.serial, unit.serial || 'Not recorded'],
@@ -37,7 +39,12 @@ export function FactsCard({ unit, projectName, children }: FactsCardProps): Reac
   ] as const;
   return (
     <Card style={styles.card}>
-      <Row wraps gap="md" align="flex-start" style={styles.facts}>
+      <Row
+        wraps
+        gap="md"
+        align="flex-start"
+        style={[styles.facts, { flexBasis: fontScale * MIN_FACTS_WIDTH }]}
+      >
         {facts
           .filter(([, value]) => value)
           .map(([label, value]) => (
@@ -55,7 +62,7 @@ export function FactsCard({ unit, projectName, children }: FactsCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  facts: { flex: 1 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  facts: { flexGrow: 1, flexShrink: 1, columnGap: spacing.xl },
   fact: { flexShrink: 1 },
 });

@@ -7,18 +7,21 @@ import { Figure } from '../../../components/Figure';
 import { Row } from '../../../components/Row';
 import {
   equipmentFieldLabels,
-  equipmentTypeLabels,
+  formatEquipmentCaption,
   formatEquipmentName,
-  joinDetails,
   type Equipment,
 } from '../../../domain/equipment';
 import { spacing } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/ThemeProvider';
 import { splitCapacity } from './splitCapacity';
 
+/** About two lines of the largest type on a phone. */
+const MAX_LARGE_NAME_LENGTH = 36;
+
 /** The name and the key figures. They wrap under the name when the panel is narrow. */
 export function NameplatePanel({ unit }: { unit: Equipment }): ReactElement {
   const styles = useStyles();
+  const name = formatEquipmentName(unit);
   const capacity = splitCapacity(unit.capacity);
   const installYear = unit.installDate?.slice(0, 4);
   const figures = [
@@ -29,10 +32,15 @@ export function NameplatePanel({ unit }: { unit: Equipment }): ReactElement {
     <Card variant="panel" style={styles.panel}>
       <Column gap="xs" style={styles.name}>
         <AppText variant="heading" color="onPanelSecondary" numberOfLines={5} maxScale={1.5}>
-          {joinDetails([equipmentTypeLabels[unit.type], unit.site])}
+          {formatEquipmentCaption(unit, unit.site)}
         </AppText>
-        <AppText variant="keyFigure" role="heading" color="onPanel" selectable>
-          {formatEquipmentName(unit)}
+        <AppText
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'keyFigure'}
+          role="heading"
+          color="onPanel"
+          selectable
+        >
+          {name}
         </AppText>
       </Column>
       {figures.length > 0 && (
@@ -62,7 +70,6 @@ const useStyles = createStylesHook((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xl,
-    paddingHorizontal: 20,
   },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
   figures: { flexShrink: 1, rowGap: spacing.sm },

@@ -11,6 +11,7 @@ import { FormTextField } from '../FormTextField';
 import { NameplateScanner } from '../scanner/NameplateScanner';
 import { useScanner } from '../scanner/useScanner';
 import { DuplicateSerialNotice } from './DuplicateSerialNotice';
+import { MakeField } from './MakeField';
 
 /** Make, model and serial number, typed or scanned. */
 export function IdentityFields({ equipmentId }: { equipmentId: string }): ReactElement {
@@ -23,7 +24,7 @@ export function IdentityFields({ equipmentId }: { equipmentId: string }): ReactE
         <AccessNotice problem={scanner.problem} message="Type the model and serial number below." />
       )}
       <Grid minItemWidth={200} gap="lg">
-        <FormTextField name="make" label={equipmentFieldLabels.make} autoCapitalize="words" />
+        <MakeField />
         <FormTextField
           name="model"
           label={equipmentFieldLabels.model}

@@ -8,6 +8,7 @@ import type { CalendarDate } from '../../../domain/calendarDate';
 import type { Storage } from '../../../storage/openStorage';
 import { useStorageQuery } from '../../../store/useStorageQuery';
 import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
 import { formatNumber } from '../../../units/formatQuantity';
 import type { ListFilter } from './listFilter';
 import { ScopeSheet } from './ScopeSheet';
@@ -22,6 +23,9 @@ interface FilterBarProps {
 
 export function FilterBar({ filter, dueSoonLimit, onChange }: FilterBarProps): ReactElement {
   const { search, isDueOnly, scope } = filter;
+  const { isSplit, gutter } = useLayout();
+  // Chips that do not fit scroll to the edge of the screen, or of the split view's list.
+  const overhang = isSplit ? 0 : gutter;
   const [isPickingScope, setIsPickingScope] = useState(false);
   const { data: dueCount } = useStorageQuery(
     'equipment',
@@ -41,8 +45,8 @@ export function FilterBar({ filter, dueSoonLimit, onChange }: FilterBarProps): R
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
+        style={[styles.scroller, { marginHorizontal: -overhang }]}
+        contentContainerStyle={[styles.chips, { paddingHorizontal: overhang }]}
       >
         <Chip
           label="All"

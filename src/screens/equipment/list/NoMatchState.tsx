@@ -46,6 +46,17 @@ export function NoMatchState({ filter, scannedCode, onClear }: NoMatchStateProps
       </EmptyState>
     );
   }
+  if (filter.scope && filter.search === '') {
+    return (
+      <EmptyState
+        drawing="equipment"
+        title="No equipment here"
+        message={`No unit is recorded for “${filter.scope.label}”.`}
+      >
+        {clearButton}
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
       drawing="search"

@@ -4,15 +4,18 @@ import { useForm } from 'react-hook-form';
 
 import { Card } from '../../../components/Card';
 import { Grid } from '../../../components/Grid';
-import { Section } from '../../../components/Section';
-import { formatCalendarDate } from '../../../domain/calendarDate';
+import { addCalendarMonths, formatCalendarDate } from '../../../domain/calendarDate';
 import {
   formatEquipmentName,
   maintenanceFieldLabels,
   type Equipment,
   type MaintenanceEntry,
 } from '../../../domain/equipment';
-import { maintenanceFormSchema } from '../../../domain/maintenanceForm';
+import {
+  ANNUAL_SERVICE,
+  annualInterval,
+  maintenanceFormSchema,
+} from '../../../domain/maintenanceForm';
 import { removeRecord, upsertRecord } from '../../../domain/records';
 import { FormPage } from '../FormPage';
 import { FormTextField } from '../FormTextField';
@@ -41,6 +44,15 @@ export function MaintenanceForm({ title, unit, entry, isNew }: MaintenanceFormPr
     }));
   }
 
+  /** A new annual service is next due in a year, unless the user has already changed that date. */
+  function scheduleAnnualService(workItem: string): void {
+    const { date, nextDue } = form.getValues();
+    if (!isNew || workItem !== ANNUAL_SERVICE || nextDue !== entry.nextDue) return;
+    form.setValue('nextDue', addCalendarMonths(date, annualInterval.monthCount), {
+      shouldDirty: true,
+    });
+  }
+
   const deletion = {
     label: 'Delete entry',
     question: 'Delete this entry?',
@@ -60,21 +72,19 @@ export function MaintenanceForm({ title, unit, entry, isNew }: MaintenanceFormPr
       onSave={saveEntry}
       deletion={isNew ? undefined : deletion}
     >
-      <Section title="Visit">
-        <Card>
-          <Grid minItemWidth={200} gap="lg">
-            <VisitDateField />
-            <FormTextField
-              name="technician"
-              label={maintenanceFieldLabels.technician}
-              autoCapitalize="words"
-            />
-          </Grid>
-          <WorkField />
-          <FormTextField name="parts" label={maintenanceFieldLabels.parts} placeholder="None" />
-          <NextDueField />
-        </Card>
-      </Section>
+      <Card>
+        <Grid minItemWidth={200} gap="lg">
+          <VisitDateField />
+          <FormTextField
+            name="technician"
+            label={maintenanceFieldLabels.technician}
+            autoCapitalize="words"
+          />
+        </Grid>
+        <WorkField onAddItem={scheduleAnnualService} />
+        <FormTextField name="parts" label={maintenanceFieldLabels.parts} placeholder="None" />
+        <NextDueField />
+      </Card>
     </FormPage>
   );
 }

@@ -6,9 +6,20 @@ import { maintenanceFieldLabels, type MaintenanceEntry } from '../../../domain/e
 import { appendWorkItem, commonWorkItems } from '../../../domain/maintenanceForm';
 import { FormTextField } from '../FormTextField';
 
-export function WorkField(): ReactElement {
+interface WorkFieldProps {
+  /** Called after a chip has added its item to the text. */
+  onAddItem: (item: string) => void;
+}
+
+export function WorkField({ onAddItem }: WorkFieldProps): ReactElement {
   const { field } = useController<MaintenanceEntry, 'work'>({ name: 'work' });
   const lines = field.value.split('\n');
+
+  function addItem(item: string): void {
+    field.onChange(appendWorkItem(field.value, item));
+    onAddItem(item);
+  }
+
   return (
     <FormTextField
       name="work"
@@ -18,11 +29,7 @@ export function WorkField(): ReactElement {
       suggestions={commonWorkItems
         .filter((item) => !lines.includes(item))
         .map((item) => (
-          <Chip
-            key={item}
-            label={item}
-            onPress={() => field.onChange(appendWorkItem(field.value, item))}
-          />
+          <Chip key={item} label={item} onPress={() => addItem(item)} />
         ))}
     />
   );

@@ -62,7 +62,7 @@ export function PhotoGrid({ fileNames, onAdd, onView }: PhotoGridProps): ReactEl
           ) : (
             <Icon name="camera-plus" size={26} />
           )}
-          <AppText variant="caption" color="title" maxScale={1.3}>
+          <AppText variant="caption" color="title" maxScale={1.15}>
             Add photo
           </AppText>
         </Touchable>
