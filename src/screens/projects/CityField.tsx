@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { findCity, formatCityName, type City } from '../../catalog/cities';
 import { Column } from '../../components/Column';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import type { Editor } from '../../components/fields/editor';
 import { PickerField } from '../../components/fields/PickerField';
 import { Sheet } from '../../components/Sheet';
@@ -10,11 +9,10 @@ import type { Project } from '../../domain/project';
 import { useUnitSystem } from '../../store/AppContext';
 import {
   changeCity,
-  getTransferableConditions,
   hasLocalConditions,
   type LocalConditionsAction,
 } from '../../templates/changeCity';
-import { formatQuantity } from '../../units/formatQuantity';
+import { ChangeCityDialog } from './ChangeCityDialog';
 import { CitySearch } from './CitySearch';
 import { formatStation } from './cityText';
 import { CityWeather } from './CityWeather';
@@ -37,30 +35,6 @@ export function CityField({ editor }: { editor: Editor<Project> }): ReactElement
     else applyCity(nextCity, 'discard');
   }
 
-  function renderQuestion(nextCity: City): ReactElement {
-    const elevation = formatQuantity(nextCity.elevationFt, 'elevation', unitSystem);
-    const onDismiss = (): void => setPendingCity(undefined);
-    const discard = (): void => applyCity(nextCity, 'discard');
-    return hasLocalConditions(getTransferableConditions(localConditions)) ? (
-      <ConfirmDialog
-        title="Keep the conditions you entered?"
-        message={`They would replace those of ${formatCityName(nextCity)}. Either way, the elevation becomes ${elevation}.`}
-        actions={[
-          { label: 'Keep my values', onPress: () => applyCity(nextCity, 'keep') },
-          { label: 'Use the city’s values', onPress: discard },
-        ]}
-        onDismiss={onDismiss}
-      />
-    ) : (
-      <ConfirmDialog
-        title="Replace the elevation you entered?"
-        message={`${formatCityName(nextCity)} is at ${elevation}.`}
-        actions={[{ label: 'Change city', onPress: discard }]}
-        onDismiss={onDismiss}
-      />
-    );
-  }
-
   return (
     <Column gap="sm">
       <PickerField
@@ -78,7 +52,14 @@ export function CityField({ editor }: { editor: Editor<Project> }): ReactElement
           <CitySearch selectedCityId={cityId} onSelect={selectCity} />
         </Sheet>
       )}
-      {pendingCity && renderQuestion(pendingCity)}
+      {pendingCity && (
+        <ChangeCityDialog
+          city={pendingCity}
+          localConditions={localConditions}
+          onConfirm={(action) => applyCity(pendingCity, action)}
+          onDismiss={() => setPendingCity(undefined)}
+        />
+      )}
     </Column>
   );
 }

@@ -1,17 +1,23 @@
-import { useCallback, type ComponentProps, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { createChoices } from '../../components/choices';
+import { Column } from '../../components/Column';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ChoiceField } from '../../components/fields/ChoiceField';
 import type { Storage } from '../../storage/openStorage';
 import type { LinkedEquipmentAction } from '../../storage/projects/projectRepository';
 import type { ProjectSummary } from '../../storage/projects/projectSummaries';
 import { useAppStores } from '../../store/AppContext';
 import { useStorageQuery } from '../../store/useStorageQuery';
 import { useTaskRunner } from '../../store/useTaskRunner';
+import { spacing } from '../../theme/metrics';
 import { formatCount } from '../../units/formatCount';
 
-const CONSEQUENCE = 'Its rooms, types and results are deleted. This can’t be undone.';
-
-type DeleteAction = NonNullable<ComponentProps<typeof ConfirmDialog>['actions']>[number];
+const equipmentChoices = createChoices<LinkedEquipmentAction>(['unlink', 'delete'], {
+  unlink: { label: 'Unlink', help: 'The equipment stays on the Equipment tab.' },
+  delete: { label: 'Delete too', help: 'Its photos and maintenance log are deleted with it.' },
+});
 
 interface DeleteProjectDialogProps {
   summary: ProjectSummary;
@@ -24,37 +30,37 @@ export function DeleteProjectDialog({
 }: DeleteProjectDialogProps): ReactElement | null {
   const { projectSaver } = useAppStores();
   const runTask = useTaskRunner();
+  // The default also applies when the count cannot be read, so that no equipment is lost unasked.
+  const [equipmentAction, setEquipmentAction] = useState<LinkedEquipmentAction>('unlink');
   const unitCount = useStorageQuery(
     'equipment',
     useCallback((storage: Storage) => storage.equipment.count({ projectId: id }), [id]),
   );
 
-  function createAction(label: string, linkedEquipment: LinkedEquipmentAction): DeleteAction {
-    return {
-      label,
-      isDestructive: true,
-      onPress: () =>
-        runTask('The project could not be deleted.', () =>
-          projectSaver.delete(id, linkedEquipment),
-        ),
-    };
+  function deleteProject(): void {
+    runTask('The project could not be deleted.', () => projectSaver.delete(id, equipmentAction));
   }
 
   if (unitCount.status === 'loading') return null;
-  const title = `Delete “${name}”?`;
-  // When the count cannot be read, any linked equipment is kept.
-  if (!unitCount.data) {
-    const actions = [createAction('Delete', 'unlink')];
-    return <ConfirmDialog {...{ title, actions, onDismiss }} message={CONSEQUENCE} />;
-  }
   return (
     <ConfirmDialog
-      {...{ title, onDismiss }}
-      message={`${CONSEQUENCE}\n\nIt has ${formatCount(unitCount.data, 'linked unit')} of equipment, which you can unlink and keep, or delete with all photos and service entries.`}
-      actions={[
-        createAction('Delete project and equipment', 'delete'),
-        createAction('Delete project, unlink equipment', 'unlink'),
-      ]}
-    />
+      title={`Delete “${name}”?`}
+      message="Its rooms, types and results are deleted. This can’t be undone."
+      actions={[{ label: 'Delete', isDestructive: true, onPress: deleteProject }]}
+      onDismiss={onDismiss}
+    >
+      {unitCount.data ? (
+        <Column style={styles.equipment}>
+          <ChoiceField
+            label={`${formatCount(unitCount.data, 'linked unit')} of equipment`}
+            choices={equipmentChoices}
+            value={equipmentAction}
+            onChange={setEquipmentAction}
+          />
+        </Column>
+      ) : null}
+    </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({ equipment: { marginTop: spacing.sm } });

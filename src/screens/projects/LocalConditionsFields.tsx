@@ -8,19 +8,10 @@ import { bindField, narrowEditor, type Editor } from '../../components/fields/ed
 import { NumberField } from '../../components/fields/NumberField';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { Grid } from '../../components/Grid';
-import type { LocalConditions, Project } from '../../domain/project';
-import { quantityRules, type QuantityRule } from '../../domain/quantityRules';
+import type { Project } from '../../domain/project';
 import { localConditionLabels } from '../../reports/designConditionRows';
 import { hasLocalConditions } from '../../templates/changeCity';
-
-const fields: { key: keyof LocalConditions; rule: QuantityRule; help: string }[] = [
-  { key: 'heatDesignF', rule: quantityRules.temperature, help: 'The 99% outdoor dry bulb.' },
-  { key: 'coolDesignF', rule: quantityRules.temperature, help: 'The 1% outdoor dry bulb.' },
-  { key: 'dailyRangeF', rule: quantityRules.dailyRange, help: 'Day high minus night low.' },
-  { key: 'grainsDiff', rule: quantityRules.grains, help: 'Outdoors minus indoors.' },
-  { key: 'lat', rule: quantityRules.latitude, help: 'Negative south of the equator.' },
-  { key: 'elevationFt', rule: quantityRules.elevation, help: 'Of the house, above sea level.' },
-];
+import { localConditionInputs } from './localConditionInputs';
 
 interface LocalConditionsFieldsProps {
   editor: Editor<Project>;
@@ -43,7 +34,7 @@ export function LocalConditionsFields({ editor, city }: LocalConditionsFieldsPro
         Enter a value only where your code office requires its own. An empty field uses the city’s.
       </AppText>
       <Grid minItemWidth={190}>
-        {fields.map(({ key, rule, help }) => (
+        {localConditionInputs.map(({ key, rule, help }) => (
           <NumberField
             key={key}
             {...{ rule, help }}

@@ -15,7 +15,7 @@ export function OccupancyFields({ editor }: { editor: Editor<Project> }): ReactE
   const defaultPeopleCount = getDefaultPeopleCount(bedrooms);
   return (
     <Column gap="md">
-      <Grid minItemWidth={150}>
+      <Grid minItemWidth={150} gap="lg">
         <StepperField
           label="Bedrooms"
           rule={quantityRules.bedrooms}

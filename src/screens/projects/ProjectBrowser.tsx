@@ -28,12 +28,16 @@ const sortChoices: Choice<ProjectSort>[] = [
   { value: 'name', label: 'Name' },
 ];
 
+interface ProjectBrowserProps {
+  search: string;
+  onSearch: (search: string) => void;
+}
+
 /** The search field, the sort order and the projects that match. */
-export function ProjectBrowser(): ReactElement {
+export function ProjectBrowser({ search, onSearch }: ProjectBrowserProps): ReactElement {
   const { isTablet, gutter } = useLayout();
   const { fontScale } = useTheme();
   const sortWidth = isTablet ? sortWidths.tablet : sortWidths.phone * fontScale;
-  const [search, setSearch] = useState('');
   const [sort, setSort] = useState<ProjectSort>('recent');
   const projects = usePagedQuery(
     'projects',
@@ -54,7 +58,7 @@ export function ProjectBrowser(): ReactElement {
           <SearchField
             label={isTablet ? 'Search by name, client or city' : 'Search projects'}
             value={search}
-            onChange={setSearch}
+            onChange={onSearch}
           />
         </View>
         <SegmentedControl
@@ -75,7 +79,7 @@ export function ProjectBrowser(): ReactElement {
           title="No matching projects"
           message="Try part of a name, client, address or city."
         >
-          <Button label="Show all projects" onPress={() => setSearch('')} />
+          <Button label="Show all projects" onPress={() => onSearch('')} />
         </EmptyState>
       )}
       {projects.data && projects.data.length > 0 && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
@@ -19,18 +19,20 @@ function countProjects(storage: Storage): Promise<number> {
 export function ProjectsScreen(): ReactElement {
   const navigation = useStackNavigation();
   const { isTablet } = useLayout();
+  const [search, setSearch] = useState('');
   const projectCount = useStorageQuery('projects', countProjects);
   const isEmpty = projectCount.data === 0;
   // `ProjectBrowser` shows a failure to read, with Retry.
   const isBrowsing = projectCount.status !== 'loading' && !isEmpty;
 
+  function startNewProject(): void {
+    // A search that is left in place would hide the project after Save.
+    setSearch('');
+    navigation.navigate('NewProject');
+  }
+
   const newProjectButton = (
-    <Button
-      label="New project"
-      icon="plus"
-      variant="primary"
-      onPress={() => navigation.navigate('NewProject')}
-    />
+    <Button label="New project" icon="plus" variant="primary" onPress={startNewProject} />
   );
   return (
     <Column fills>
@@ -39,7 +41,7 @@ export function ProjectsScreen(): ReactElement {
         {isBrowsing && newProjectButton}
       </TabHeader>
       {projectCount.status === 'loading' && <LoadingState label="Loading projects" />}
-      {isBrowsing && <ProjectBrowser />}
+      {isBrowsing && <ProjectBrowser search={search} onSearch={setSearch} />}
       {isEmpty && (
         <EmptyState
           drawing="house"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -7,8 +8,8 @@ import { Column } from '../../components/Column';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { bindField, type Editor } from '../../components/fields/editor';
 import { NumberField } from '../../components/fields/NumberField';
-import { Grid } from '../../components/Grid';
 import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import type { Project } from '../../domain/project';
 import { quantityRules } from '../../domain/quantityRules';
 import { foundationLabels, foundations } from '../../domain/typicalHouse';
@@ -16,6 +17,9 @@ import { useUnitSystem } from '../../store/AppContext';
 import { canApplyQuickEstimate, estimateFloorAreaRule } from '../../templates/quickEstimate';
 import { canAssumeInput, type TypicalHouseAnswers } from '../../templates/typicalHouse';
 import { ductChoices, listEstimateAssumptions, TYPICAL_HOUSE_NOTICE } from './typicalHouseText';
+
+/** Three segments of the smallest touch target, inside their track. */
+const MIN_STORIES_WIDTH = 156;
 
 const storyChoices = [1, 2, 3].map((value) => ({ value, label: String(value) }));
 const foundationChoices = createChoices(foundations, foundationLabels);
@@ -30,14 +34,22 @@ export function TypicalHouseFields({ editor, project }: TypicalHouseFieldsProps)
   const assumptions = listEstimateAssumptions(project, editor.value.foundation, useUnitSystem());
   return (
     <Column gap="lg">
-      <Grid minItemWidth={120}>
-        <NumberField
-          label="Year built"
-          rule={quantityRules.yearBuilt}
-          {...bindField(editor, 'yearBuilt')}
-        />
-        <ChoiceField label="Stories" choices={storyChoices} {...bindField(editor, 'storyCount')} />
-      </Grid>
+      <Row gap="md" align="flex-start">
+        <Column fills>
+          <NumberField
+            label="Year built"
+            rule={quantityRules.yearBuilt}
+            {...bindField(editor, 'yearBuilt')}
+          />
+        </Column>
+        <Column fills style={styles.stories}>
+          <ChoiceField
+            label="Stories"
+            choices={storyChoices}
+            {...bindField(editor, 'storyCount')}
+          />
+        </Column>
+      </Row>
       <ChoiceField
         label="Foundation"
         choices={foundationChoices}
@@ -79,3 +91,5 @@ export function TypicalHouseFields({ editor, project }: TypicalHouseFieldsProps)
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ stories: { minWidth: MIN_STORIES_WIDTH } });

@@ -163,18 +163,27 @@ describe('deleting', () => {
   });
 
   it.each([
-    ['Delete project, unlink equipment', [undefined]],
-    ['Delete project and equipment', []],
+    ['Unlink', [undefined]],
+    ['Delete too', []],
   ])('applies "%s" to linked equipment', async (label, expectedProjectIds) => {
     const equipment = [createStoredUnit({ projectId: alder.id, photoFileNames: [] })];
     const services = await renderApp({ projects: [alder], equipment });
     await askToDelete(alder.name);
     await pressControl(label);
+    await pressControl('Delete');
 
     const storage = await closeAppAndOpenStorage(services);
     const units = await storage.equipment.listSummaries({ limit: 10, offset: 0 });
     expect(await storage.projects.count()).toBe(0);
     expect(units.map(({ projectId }) => projectId)).toEqual(expectedProjectIds);
+  });
+
+  it('keeps linked equipment unless the user chooses otherwise', async () => {
+    const equipment = [createStoredUnit({ projectId: alder.id, photoFileNames: [] })];
+    const services = await renderApp({ projects: [alder], equipment });
+    await askToDelete(alder.name);
+    await pressControl('Delete');
+    expect(await (await closeAppAndOpenStorage(services)).equipment.count()).toBe(1);
   });
 
   it('reports a failure and keeps the project', async () => {

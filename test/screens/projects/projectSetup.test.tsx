@@ -91,6 +91,17 @@ describe('a new project', () => {
     expect(await screen.findByLabelText(/^Open Elm, .*Pick a city/)).toBeOnTheScreen();
   });
 
+  it('is listed although an earlier search would hide it', async () => {
+    await renderApp({ projects: [house] });
+    await enterText('Search projects', 'alder');
+    await pressControl('New project');
+    await enterText('Project name', 'Elm');
+    await pressControl('Save');
+    await screen.findByLabelText('Project menu');
+    await pressControl('Back');
+    expect(await screen.findByLabelText(/^Open Elm/)).toBeOnTheScreen();
+  });
+
   it('needs a name', async () => {
     const services = await renderApp();
     await pressControl('New project');
@@ -194,6 +205,12 @@ describe('the reopened setup', () => {
     await pressControl(label);
     const { cityId, localConditions } = (await loadLatestProject(services))!;
     expect({ cityId, localConditions }).toEqual(expectedFields);
+  });
+
+  it('shows an entered value beside that of the new city', async () => {
+    await openSetup({ ...house, cityId: '725650', localConditions: { heatDesignF: -5 } });
+    await pickColumbus();
+    expect(screen.getByText('Yours −5°F · City 10°F')).toBeOnTheScreen();
   });
 
   it('sets people back to following the bedrooms', async () => {
