@@ -58,7 +58,7 @@ export function BackupSheet({ onDismiss }: { onDismiss: () => void }): ReactElem
         <Notice
           tone="info"
           title="Did you send the backup?"
-          message="Loadstead cannot see what the other app did with the file. It counts as your last backup once you confirm."
+          message="Loadstead can’t see what the other app did, so it asks before it records the date."
         />
       ) : (
         <>

@@ -48,7 +48,7 @@ export function ImportNotices({
         <Notice
           tone="warning"
           title="Pick a city after importing"
-          message={`No city from Loadstead’s list is set for ${formatRecordNames(projectsWithoutCity)}. Loads appear once you pick one in Setup.`}
+          message={`Loads for ${formatRecordNames(projectsWithoutCity)} appear once a city is picked in Setup.`}
         />
       )}
       {omittedRecordCount > 0 && (

@@ -40,7 +40,7 @@ function resolveAll(
 /** Stays beside the main action, because the conflicts themselves may be scrolled out of view. */
 function describeChoices(conflictCount: number, replacedCount: number): string {
   const copyText = formatCount(conflictCount - replacedCount, 'copy', 'copies');
-  if (replacedCount === 0) return `Keeps yours and adds ${copyText} of what differs`;
+  if (replacedCount === 0) return `Keeps yours and adds ${copyText} from the file`;
   const replacedText = `Replaces ${formatCount(replacedCount, 'item')} on this device`;
   return replacedCount === conflictCount ? replacedText : `${replacedText} and adds ${copyText}`;
 }
@@ -79,7 +79,7 @@ export function ImportReview({ preview, onConfirm }: ImportReviewProps): ReactEl
         <Notice
           tone="success"
           title="Already on this device"
-          message="Importing this file again makes no duplicates."
+          message="Using this file again makes no duplicates. It only brings back photos that are missing."
         />
       )}
       <ImportNotices preview={preview} shouldRestorePreferences={shouldRestorePreferences} />
@@ -160,7 +160,7 @@ export function ImportReview({ preview, onConfirm }: ImportReviewProps): ReactEl
       {isConfirming && (
         <ConfirmDialog
           title={`Replace ${formatCount(replacedRecords.length, 'item')}?`}
-          message={`The file overwrites ${formatRecordNames(replacedRecords)} on this device. This cannot be undone.`}
+          message={`The file overwrites ${formatRecordNames(replacedRecords)} on this device. This can’t be undone.`}
           actions={[{ label: 'Replace', isDestructive: true, onPress: confirmImport }]}
           onDismiss={() => setIsConfirming(false)}
         />

@@ -15,13 +15,19 @@ import { ProgressState } from './ProgressState';
 import { useArchiveTask } from './useArchiveTask';
 import { useFinishImport } from './useFinishImport';
 
+const titlesByKind = {
+  backup: { running: 'Restoring', failed: 'The restore did not finish', done: 'Backup restored' },
+  project: { running: 'Importing', failed: 'The import did not finish', done: 'Import complete' },
+};
+
 interface ImportRunProps {
   uri: string;
+  isBackup: boolean;
   choices: ImportChoices;
 }
 
 /** Imports on mount, blocks navigation meanwhile, and then shows the outcome. */
-export function ImportRun({ uri, choices }: ImportRunProps): ReactElement {
+export function ImportRun({ uri, isBackup, choices }: ImportRunProps): ReactElement {
   const { storage, saveQueue, preferencesStore } = useAppStores();
   const navigation = useStackNavigation();
   const showToast = useShowToast();
@@ -48,18 +54,19 @@ export function ImportRun({ uri, choices }: ImportRunProps): ReactElement {
     finishImport();
   }
 
+  const title = titlesByKind[isBackup ? 'backup' : 'project'][task.status];
   return (
     <SafeAreaView edges={['top', 'bottom']} style={styles.page}>
       {task.status === 'running' && (
         <ProgressState
-          title="Importing"
+          title={title}
           message="Keep Loadstead open until this finishes."
           fraction={task.fraction}
         />
       )}
       {task.status === 'failed' && (
         <FailureState
-          title="The import did not finish"
+          title={title}
           message={describeArchiveFailure(task.error)}
           onRetry={() => retryImport(task.error)}
         >
@@ -68,6 +75,7 @@ export function ImportRun({ uri, choices }: ImportRunProps): ReactElement {
       )}
       {task.status === 'done' && (
         <ImportSummary
+          title={title}
           result={task.value}
           arePreferencesRestored={choices.shouldRestorePreferences}
         />

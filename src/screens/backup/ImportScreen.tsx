@@ -36,8 +36,8 @@ export function ImportScreen({ route }: ImportScreenProps): ReactElement {
     [documentPicker, errorReporter, uri],
   );
 
-  if (choices) return <ImportRun uri={uri} choices={choices} />;
   const isBackup = inspection.status === 'done' && inspection.value.kind === 'backup';
+  if (choices) return <ImportRun uri={uri} isBackup={isBackup} choices={choices} />;
   return (
     <Column fills>
       <ScreenHeader

@@ -11,6 +11,7 @@ import type { ImportResult } from '../../storage/archive/importArchive';
 import { formatNumber } from '../../units/formatQuantity';
 
 interface ImportSummaryProps {
+  title: string;
   result: ImportResult;
   arePreferencesRestored: boolean;
 }
@@ -24,6 +25,7 @@ function describeCounts({ added, replaced, unchanged }: ImportResult['projectCou
 }
 
 export function ImportSummary({
+  title,
   result,
   arePreferencesRestored,
 }: ImportSummaryProps): ReactElement {
@@ -35,7 +37,7 @@ export function ImportSummary({
     { label: 'Settings and company', value: arePreferencesRestored ? 'Restored' : '' },
   ].filter((row) => row.value !== '');
   return (
-    <EmptyState drawing="house" title="Import complete" message="It is all saved on this device.">
+    <EmptyState drawing="house" title={title} message="It is all saved on this device.">
       <Column gap="md" style={styles.content}>
         {rows.length > 0 && (
           <RowGroup>

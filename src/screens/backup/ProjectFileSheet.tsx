@@ -30,7 +30,7 @@ export function ProjectFileSheet({ project, onDismiss }: ProjectFileSheetProps):
     />
   );
   return (
-    <Sheet title="Share project file" subtitle={project.name} onDismiss={onDismiss} footer={footer}>
+    <Sheet title="Share project file" onDismiss={onDismiss} footer={footer}>
       <ArchiveExportStatus task={task} />
       <AppText variant="secondary">
         On the other device, choose Open file on the Projects tab.

@@ -24,8 +24,8 @@ export function getRecordName({ kind, name }: OmittedRecord): string {
 export function formatRecordNames(records: readonly OmittedRecord[]): string {
   const names = records
     .slice(0, MAX_LISTED_NAME_COUNT)
-    .map((record) => `“${getRecordName(record)}”`)
-    .join(', ');
-  const remainingCount = records.length - MAX_LISTED_NAME_COUNT;
-  return remainingCount > 0 ? `${names} and ${formatCount(remainingCount, 'other')}` : names;
+    .map((record) => `“${getRecordName(record)}”`);
+  const remainingCount = records.length - names.length;
+  const parts = remainingCount > 0 ? [...names, formatCount(remainingCount, 'other')] : names;
+  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
 }

@@ -160,6 +160,12 @@ describe('a conflict', () => {
   });
 });
 
+test('a restore ends with "Backup restored"', async () => {
+  await reviewBackup();
+  await pressControl('Restore');
+  expect(screen.getByRole('heading', { name: 'Backup restored' })).toBeOnTheScreen();
+});
+
 test('importing a file twice adds nothing', async () => {
   const bytes = await createBackupBytes();
   const services = await renderApp();

@@ -89,12 +89,13 @@ test('opens the method page', async () => {
   expect(screen.getByRole('heading', { name: 'Method and limits' })).toBeOnTheScreen();
 });
 
-test('the credits hold both licenses, the construction notice and the icons', async () => {
+test('the credits hold the licenses, the construction notice and the icons', async () => {
   await renderSettings();
   await pressControl('Data credits');
 
   expect(screen.getByText(/Redistributions in binary form/)).toBeOnTheScreen();
   expect(screen.getByText(/They are not ACCA Manual J table numbers/)).toBeOnTheScreen();
   expect(screen.getByText(/^PERMISSION & CONDITIONS .* Font Software/)).toBeOnTheScreen();
+  expect(screen.getByText(/^2\. Grant of Copyright License/)).toBeOnTheScreen();
   expect(screen.getByText('Material Design Icons')).toBeOnTheScreen();
 });

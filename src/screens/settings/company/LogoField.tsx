@@ -44,7 +44,10 @@ export function LogoField({ fileName, onStore, onChange }: LogoFieldProps): Reac
         ) : null}
       </Row>
       {isDenied && (
-        <AccessNotice problem="libraryDenied" message="Allow Loadstead to use your photos to choose a logo." />
+        <AccessNotice
+          problem="libraryDenied"
+          message="Allow Loadstead to use your photos to choose a logo."
+        />
       )}
     </Column>
   );
