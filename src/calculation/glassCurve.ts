@@ -22,11 +22,9 @@ export interface GlassCurve {
 /** Sums series of hourly gains into one curve. */
 export function createGlassCurve(hourlyGains: readonly (readonly number[])[]): GlassCurve {
   const { hours } = getLoadTables();
-  const hourlyBtuh = hours.map((_, index) => {
-    let sumBtuh = 0;
-    for (const gains of hourlyGains) sumBtuh += gains[index] ?? 0;
-    return sumBtuh;
-  });
+  const hourlyBtuh = hours.map((_, index) =>
+    hourlyGains.reduce((sumBtuh, gains) => sumBtuh + (gains[index] ?? 0), 0),
+  );
   const meanBtuh = sumValues(hourlyBtuh) / hours.length;
   const peakBtuh = Math.max(...hourlyBtuh);
   const limitBtuh = PEAK_TO_MEAN_LIMIT * Math.max(0, meanBtuh);

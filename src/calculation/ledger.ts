@@ -31,9 +31,7 @@ export function createLedger(room: RoomInput): RoomLedger {
 }
 
 function multiplyFactors(factors: readonly Factor[]): number {
-  let product = 1;
-  for (const factor of factors) product *= factor.value;
-  return product;
+  return factors.reduce((product, factor) => product * factor.value, 1);
 }
 
 /** The only way that heat enters a result, so every Btuh has its arithmetic on record. */
@@ -83,7 +81,6 @@ export function allocateLoad(
   const source = { component };
   ledgers.forEach((ledger, index) => {
     const share = createFactor('roomShare', getRow(usedWeights, index) / totalWeight);
-    // `concat` allocates the exact length; a spread reserves several times as much.
-    addLineItem(ledger, source, load, term, factors.concat([share]));
+    addLineItem(ledger, source, load, term, [...factors, share]);
   });
 }

@@ -11,9 +11,7 @@ export function roundToDecimals(value: number, decimalCount: number): number {
 }
 
 export function sumValues(values: readonly number[]): number {
-  let sum = 0;
-  for (const value of values) sum += value;
-  return sum;
+  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /**
