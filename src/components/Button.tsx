@@ -44,7 +44,7 @@ export function Button({
   style,
   ref,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { fill, border, text } = variantColors[variant];
   return (
     <Touchable
@@ -56,7 +56,7 @@ export function Button({
       style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
     >
       {isBusy && <ActivityIndicator color={colors[text]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={text} />}
+      {icon && !isBusy && !isLargeText && <Icon name={icon} size={20} color={text} />}
       <AppText variant="rowTitle" color={text} align="center" maxScale={1.6} style={styles.label}>
         {label}
       </AppText>

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FORM_WIDTH, spacing } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
 import { useLayout } from '../theme/useLayout';
 import { Column } from './Column';
 import { Grid } from './Grid';
@@ -15,17 +16,21 @@ interface PageFooterProps extends PropsWithChildren {
 
 /** The buttons under a page, in equal widths and clear of the home bar. */
 export function PageFooter({ error, children }: PageFooterProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout();
   const paddingBottom = Math.max(insets.bottom, spacing.md);
   return (
-    <Column gap="sm" style={[styles.footer, { paddingHorizontal: gutter, paddingBottom }]}>
-      {error ? <Notice tone="danger" message={error} /> : null}
-      <Grid minItemWidth={70}>{children}</Grid>
-    </Column>
+    <View style={styles.bar}>
+      <Column gap="sm" style={[styles.footer, { paddingHorizontal: gutter, paddingBottom }]}>
+        {error ? <Notice tone="danger" message={error} /> : null}
+        <Grid minItemWidth={70}>{children}</Grid>
+      </Column>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
+  bar: { borderTopWidth: 1, borderTopColor: colors.cardBorder },
   footer: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center', paddingTop: spacing.md },
-});
+}));

@@ -112,7 +112,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.cardBorder,
   },
   fullHeight: { flexGrow: 1, maxHeight: 860 },
-  header: { paddingLeft: 20, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  header: { paddingLeft: 20, paddingRight: spacing.sm, paddingVertical: spacing.md },
   body: { flex: 1, gap: spacing.md, paddingHorizontal: 20 },
   scroller: { flexGrow: 0, flexShrink: 1, flexBasis: 'auto' },
   scrollContent: { gap: spacing.lg, paddingHorizontal: 20, paddingTop: 0, paddingBottom: 20 },

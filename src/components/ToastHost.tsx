@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useAppStores } from '../store/AppContext';
@@ -13,6 +14,7 @@ const ACTION_TOAST_DURATION_MS = 10_000;
 export function ToastHost(): ReactElement | null {
   const { toastStore } = useAppStores();
   const toast = useStore(toastStore, (state) => state.toast);
+  const isMotionReduced = useReducedMotion();
   if (!toast) return null;
   return (
     <Snackbar
@@ -24,6 +26,7 @@ export function ToastHost(): ReactElement | null {
         // The action may have shown another toast.
         if (toastStore.getState().toast === toast) toastStore.setState({ toast: undefined });
       }}
+      theme={{ animation: { scale: isMotionReduced ? 0 : 1 } }}
       wrapperStyle={styles.wrapper}
       style={styles.toast}
     >

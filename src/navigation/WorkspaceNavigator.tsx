@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { OpenProjectProvider } from '../screens/workspace/OpenProjectProvider';
 import { WorkspaceFrame } from '../screens/workspace/WorkspaceFrame';
+import { ProjectSnapshotProvider } from '../store/ProjectSnapshotProvider';
 import { useLayout } from '../theme/useLayout';
 import { listRoutes, workspaceRoutes, type WorkspaceParameters } from './routes';
 import { stackOptions } from './stackOptions';
@@ -21,6 +22,9 @@ export function WorkspaceNavigator({
       <Stack.Navigator
         initialRouteName="Sections"
         screenOptions={{ ...stackOptions, animation: isSplit ? 'none' : 'default' }}
+        screenLayout={({ children }) => (
+          <ProjectSnapshotProvider>{children}</ProjectSnapshotProvider>
+        )}
         layout={({ state, navigation, children }) => (
           <WorkspaceFrame state={state} dispatch={navigation.dispatch}>
             {children}

@@ -1,33 +1,24 @@
 import { createContext } from 'react';
 
 import type { Project } from '../domain/project';
-import type {
-  LiveResult,
-  OpenProjectActions,
-  OpenProjectState,
-  OpenProjectStore,
-} from './openProjectStore';
-import { useDeferredWhileTyping } from './useDeferredWhileTyping';
+import type { LiveResult, OpenProjectActions, OpenProjectStore } from './openProjectStore';
 import { useRequiredContext } from './useRequiredContext';
-import { useStoreWhileFocused } from './useStoreWhileFocused';
 
 export const OpenProjectContext = createContext<OpenProjectStore | undefined>(undefined);
+export const ProjectContext = createContext<Project | undefined>(undefined);
+export const LiveResultContext = createContext<LiveResult | undefined>(undefined);
 
 export function useOpenProjectStore(): OpenProjectStore {
   return useRequiredContext(OpenProjectContext, 'OpenProjectContext');
 }
 
-/** `select` must return a primitive or an existing object, never a new one. */
-export function useOpenProject<T>(select: (state: OpenProjectState) => T): T {
-  return useDeferredWhileTyping(useStoreWhileFocused(useOpenProjectStore(), select));
-}
-
+/** Reads the project as the enclosing `ProjectSnapshotProvider` shows it. */
 export function useProject<T>(select: (project: Project) => T): T {
-  return useOpenProject((state) => select(state.project));
+  return select(useRequiredContext(ProjectContext, 'ProjectContext'));
 }
 
 export function useLiveResult(): LiveResult {
-  return useOpenProject((state) => state.result);
+  return useRequiredContext(LiveResultContext, 'LiveResultContext');
 }
 
 export function useProjectActions(): OpenProjectActions {

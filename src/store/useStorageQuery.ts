@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import type { StorageTopic } from '../storage/changeNotifier';
 import type { Storage } from '../storage/openStorage';
@@ -22,35 +22,36 @@ export function useStorageQuery<Data>(
 ): StorageQuery<Data> {
   const { storage } = useAppStores();
   const { errorReporter } = useServices();
-  const isFocused = useIsFocused();
   const [state, setState] = useState<QueryState<Data>>({ status: 'loading' });
-  const [attemptCount, setAttemptCount] = useState(0);
+  const rerun = useRef<() => void>(undefined);
 
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    let latestRunIndex = 0;
-    function runQuery(): void {
-      latestRunIndex += 1;
-      const runIndex = latestRunIndex;
-      query(storage).then(
-        (data) => {
-          if (runIndex === latestRunIndex) setState({ status: 'loaded', data });
-        },
-        (error: unknown) => {
-          errorReporter.captureException(error);
-          if (runIndex === latestRunIndex) setState({ status: 'failed', error });
-        },
-      );
-    }
-    runQuery();
-    const unsubscribe = storage.subscribe((changedTopic) => {
-      if (changedTopic === topic) runQuery();
-    });
-    return () => {
-      latestRunIndex += 1;
-      unsubscribe();
-    };
-  }, [storage, errorReporter, topic, query, isFocused, attemptCount]);
+  useFocusEffect(
+    useCallback(() => {
+      let latestRunIndex = 0;
+      function runQuery(): void {
+        latestRunIndex += 1;
+        const runIndex = latestRunIndex;
+        query(storage).then(
+          (data) => {
+            if (runIndex === latestRunIndex) setState({ status: 'loaded', data });
+          },
+          (error: unknown) => {
+            errorReporter.captureException(error);
+            if (runIndex === latestRunIndex) setState({ status: 'failed', error });
+          },
+        );
+      }
+      rerun.current = runQuery;
+      runQuery();
+      const unsubscribe = storage.subscribe((changedTopic) => {
+        if (changedTopic === topic) runQuery();
+      });
+      return () => {
+        latestRunIndex += 1;
+        unsubscribe();
+      };
+    }, [storage, errorReporter, topic, query]),
+  );
 
-  return { ...state, retry: () => setAttemptCount(attemptCount + 1) };
+  return { ...state, retry: () => rerun.current?.() };
 }

@@ -4,25 +4,41 @@ import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { darkColors, lightColors, type Colors } from './colors';
 import { createPaperTheme } from './libraryThemes';
+import { createLayout, LayoutContext } from './useLayout';
 
 interface Theme {
   colors: Colors;
   isDark: boolean;
   /** The system's text scale; 2 is 200%. */
   fontScale: number;
+  /** Whether text is so large that decorative icons give it their width. */
+  isLargeText: boolean;
 }
 
-const ThemeContext = createContext<Theme>({ colors: lightColors, isDark: false, fontScale: 1 });
+const LARGE_FONT_SCALE = 1.4;
+
+const ThemeContext = createContext<Theme>({
+  colors: lightColors,
+  isDark: false,
+  fontScale: 1,
+  isLargeText: false,
+});
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const colors = isDark ? darkColors : lightColors;
-  const theme = useMemo(() => ({ colors, isDark, fontScale }), [colors, isDark, fontScale]);
+  const theme = useMemo(
+    () => ({ colors, isDark, fontScale, isLargeText: fontScale >= LARGE_FONT_SCALE }),
+    [colors, isDark, fontScale],
+  );
+  const layout = useMemo(() => createLayout(width), [width]);
   const paperTheme = useMemo(() => createPaperTheme(colors, isDark), [colors, isDark]);
   return (
     <ThemeContext value={theme}>
-      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+      <LayoutContext value={layout}>
+        <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+      </LayoutContext>
     </ThemeContext>
   );
 }

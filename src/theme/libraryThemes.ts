@@ -21,6 +21,8 @@ export function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
     ...defaultPaperTheme,
     dark: isDark,
     fonts: paperFonts,
+    // A text input starts an animation of its floating label on each keystroke, even without one.
+    animation: { scale: 0 },
     colors: {
       ...defaultPaperTheme.colors,
       primary: colors.action,

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
 
 import { breakpoints, spacing } from './metrics';
 
@@ -13,8 +13,7 @@ interface Layout {
   gutter: number;
 }
 
-export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
+export function createLayout(width: number): Layout {
   const isTablet = width >= breakpoints.tablet;
   return {
     width,
@@ -22,4 +21,10 @@ export function useLayout(): Layout {
     isSplit: width >= breakpoints.split,
     gutter: isTablet ? TABLET_GUTTER : spacing.lg,
   };
+}
+
+export const LayoutContext = createContext(createLayout(0));
+
+export function useLayout(): Layout {
+  return use(LayoutContext);
 }

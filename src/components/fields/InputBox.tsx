@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 
 const MAX_INPUT_SCALE = 1.6;
+const MAX_UNIT_SCALE = 1.3;
 const INPUT_PADDING = 14;
 const UNIT_CHARACTER_WIDTH = 7.5;
 
@@ -37,7 +38,7 @@ export function InputBox({
   const scale = Math.min(fontScale, MAX_INPUT_SCALE);
   const { fontFamily, fontSize } = getTextStyle(inputProps.value ? 'field' : 'body', scale);
   const height = TOUCH_TARGET_SIZE * Math.max(1, scale * 0.75);
-  const unitWidth = unit.length * UNIT_CHARACTER_WIDTH;
+  const unitWidth = unit.length * UNIT_CHARACTER_WIDTH * Math.min(fontScale, MAX_UNIT_SCALE);
   return (
     <View>
       <TextInput
@@ -69,7 +70,7 @@ export function InputBox({
       )}
       {unit ? (
         <View aria-hidden style={[styles.adornment, styles.unit]}>
-          <AppText variant="secondary" maxScale={1}>
+          <AppText variant="secondary" maxScale={MAX_UNIT_SCALE}>
             {unit}
           </AppText>
         </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { createStore, useStore } from 'zustand';
 
@@ -27,12 +27,18 @@ export function useDraftEditor<Draft, Valid>(
 ): DraftEditor<Draft, Valid> {
   const [store] = useState(() => createStore(() => createHistory(createDraft())));
   const history = useStore(store);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const fields = useFieldGroup();
   const value = useDeferredWhileTyping(history.present);
+
+  // A field learns of a schema error only from the render that follows the submission.
+  useEffect(() => {
+    if (submitCount > 0) fields.focusInvalidField();
+  }, [submitCount, fields]);
+
   return {
     value,
-    errors: isSubmitted ? getErrors(schema, value) : undefined,
+    errors: submitCount > 0 ? getErrors(schema, value) : undefined,
     isDirty: history.past.length > 0,
     fields,
     edit: (update, typingId) => {
@@ -41,7 +47,7 @@ export function useDraftEditor<Draft, Valid>(
     },
     revert: (typingId) => store.setState((state) => revertTyping(state, typingId)),
     submit: () => {
-      setIsSubmitted(true);
+      setSubmitCount(submitCount + 1);
       if (fields.focusInvalidField()) return undefined;
       return schema.safeParse(store.getState().present).data;
     },

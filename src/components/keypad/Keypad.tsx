@@ -37,7 +37,13 @@ export function Keypad(): ReactElement | null {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  keypad: { alignItems: 'center', paddingHorizontal: spacing.sm, backgroundColor: colors.keypad },
+  keypad: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+    backgroundColor: colors.keypad,
+  },
   content: { width: '100%', maxWidth: 900 },
   header: { padding: spacing.sm },
   reading: { flexShrink: 1 },

@@ -12,6 +12,9 @@ const REFRESH_DELAY_MS = 20;
 export type TotalsFailure = 'unreadable' | 'failed';
 export type TotalsFailures = Readonly<Record<string, TotalsFailure>>;
 
+/** One object, so that clearing no failures does not render the list. */
+const noFailures: TotalsFailures = {};
+
 /**
  * Recalculates the stale totals of `summaries` one project at a time, while the screen is focused.
  * Each cached result refreshes the list, which selects the next. Returns failures by project id.
@@ -20,12 +23,12 @@ export function useTotalsRefresh(summaries: readonly ProjectSummary[]): TotalsFa
   const { projectSaver } = useAppStores();
   const { errorReporter } = useServices();
   const { supplyDeltaF } = useSettings();
-  const [failures, setFailures] = useState<TotalsFailures>({});
+  const [failures, setFailures] = useState(noFailures);
   const { id, updatedAt } =
     summaries.find((summary) => summary.areTotalsStale && !failures[summary.id]) ?? {};
 
   // A restore or an edit on another screen can repair a project, so failures are tried again.
-  useFocusEffect(useCallback(() => () => setFailures({}), []));
+  useFocusEffect(useCallback(() => () => setFailures(noFailures), []));
 
   useFocusEffect(
     useCallback(() => {

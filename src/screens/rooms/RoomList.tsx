@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { Divider } from '../../components/Divider';
+import { ICON_SIZE } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { findRecord } from '../../domain/records';
@@ -17,6 +18,7 @@ import { formatCount } from '../../units/formatCount';
 import { formatQuantity } from '../../units/formatQuantity';
 import { LoadLegend } from './LoadLegend';
 import { ReorderRow } from './ReorderRow';
+import { RoomFigureCells } from './RoomFigureCells';
 import { RoomListRow } from './RoomListRow';
 import { useRoomsTable } from './useRoomsTable';
 
@@ -49,6 +51,13 @@ export function RoomList({ rooms, isBlock, isReordering }: RoomListProps): React
     );
   }
 
+  const legend = isTablet ? (
+    <Row aria-hidden gap="md" style={styles.columnHeadings}>
+      <RoomFigureCells />
+    </Row>
+  ) : (
+    <LoadLegend />
+  );
   const header = (
     <Column gap="md" style={styles.header}>
       {isBlock && rooms.length > 1 && (
@@ -58,8 +67,13 @@ export function RoomList({ rooms, isBlock, isReordering }: RoomListProps): React
         />
       )}
       <Row wraps justify="space-between">
-        <AppText variant="heading">{`${formatCount(rooms.length, 'room')} · ${totalArea}`}</AppText>
-        {table && !isTablet && !isReordering && <LoadLegend />}
+        <AppText
+          variant="label"
+          color="title"
+          weight="bold"
+          maxScale={1.5}
+        >{`${formatCount(rooms.length, 'room')} · ${totalArea}`}</AppText>
+        {table && !isReordering && legend}
       </Row>
     </Column>
   );
@@ -83,6 +97,8 @@ export function RoomList({ rooms, isBlock, isReordering }: RoomListProps): React
 
 const useStyles = createStylesHook((colors) => ({
   header: { paddingVertical: spacing.md },
+  // Aligns with the figures of a row, which end before its padding and chevron.
+  columnHeadings: { paddingRight: BORDER_WIDTH + spacing.lg + ICON_SIZE + spacing.md },
   cell: {
     paddingHorizontal: spacing.lg,
     borderLeftWidth: BORDER_WIDTH,

@@ -5,13 +5,13 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { countOpenings, type Room } from '../../domain/room';
 import type { RoomRow } from '../../reports/roomsTable';
 import { useUnitSystem } from '../../store/AppContext';
 import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import { getUnitLabel } from '../../units/conversions';
 import { formatCount } from '../../units/formatCount';
@@ -26,19 +26,23 @@ interface RoomListRowProps {
   loads: RoomRow | undefined;
 }
 
+/** A line can break between the parts, but not between a number and its noun. */
 function describeRoom(room: Room, unitSystem: UnitSystem): string {
   const openingCount = countOpenings(room.surfaces.flatMap((surface) => surface.openings));
   return [
     formatQuantity(room.floorAreaFt2, 'area', unitSystem),
     room.surfaces.length > 0 ? formatCount(room.surfaces.length, 'surface') : 'no surfaces',
     ...(openingCount > 0 ? [formatCount(openingCount, 'opening')] : []),
-  ].join(' · ');
+  ]
+    .map((part) => part.replaceAll(' ', '\u00a0'))
+    .join(' · ');
 }
 
 export function RoomListRow({ room, loads }: RoomListRowProps): ReactElement {
   const navigation = useStackNavigation();
   const unitSystem = useUnitSystem();
   const { isTablet } = useLayout();
+  const { isLargeText } = useTheme();
   const description = describeRoom(room, unitSystem);
   const spokenLoads = loads
     ? `, ${describeLoads(loads, getUnitLabel('heatFlow', unitSystem))}`
@@ -49,18 +53,18 @@ export function RoomListRow({ room, loads }: RoomListRowProps): ReactElement {
       onPress={() => navigation.push('Room', { roomId: room.id })}
       style={styles.row}
     >
-      <RoomThumbnail layout={room.layout} />
+      {(isTablet || !isLargeText) && <RoomThumbnail layout={room.layout} />}
       <Column fills>
-        <Row wraps style={styles.titleRow}>
-          <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
-            {room.name}
-          </AppText>
-          {room.surfaces.some((surface) => surface.isAssumed) && (
-            <Badge label="Assumed" tone="warning" />
-          )}
-        </Row>
-        <AppText variant="secondary">{description}</AppText>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {room.name}
+        </AppText>
+        <AppText variant="secondary" maxScale={1.5}>
+          {description}
+        </AppText>
       </Column>
+      {room.surfaces.some((surface) => surface.isAssumed) && (
+        <Badge label="Assumed" tone="warning" />
+      )}
       {loads && (isTablet ? <RoomFigureCells loads={loads} /> : <LoadPair loads={loads} />)}
       {isTablet && <Icon name="chevron-right" color="secondaryText" />}
     </Touchable>
@@ -69,6 +73,4 @@ export function RoomListRow({ room, loads }: RoomListRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  titleRow: { rowGap: 0 },
-  title: { flexShrink: 1 },
 });

@@ -3,20 +3,22 @@ import type { ReactElement } from 'react';
 import { Column } from '../../components/Column';
 import { useProject } from '../../store/OpenProjectContext';
 import { SidebarItem } from '../workspace/SidebarItem';
-import type { OpenRoute } from '../workspace/workspaceRoute';
+import { findActiveRoomId, type OpenRoute, type StackRoute } from '../workspace/workspaceRoute';
 
 /** With more rows the sections under Rooms would leave the sidebar's viewport. */
 const MAX_ROW_COUNT = 5;
 
 interface SidebarRoomsProps {
-  activeRoomId: string | undefined;
+  routes: readonly StackRoute[];
   openRoute: OpenRoute;
 }
 
 /** The rooms around the open one. The Rooms screen lists them all. */
-export function SidebarRooms({ activeRoomId, openRoute }: SidebarRoomsProps): ReactElement {
+export function SidebarRooms({ routes, openRoute }: SidebarRoomsProps): ReactElement {
   const rooms = useProject((project) => project.rooms);
   const isRoomByRoom = useProject((project) => project.mode === 'room');
+  const isAdding = routes.at(-1)?.name === 'NewRoom';
+  const activeRoomId = findActiveRoomId(routes);
   const visibleCount = rooms.length > MAX_ROW_COUNT ? MAX_ROW_COUNT - 1 : rooms.length;
   const activeIndex = rooms.findIndex((room) => room.id === activeRoomId);
   const startIndex = Math.max(0, Math.min(activeIndex - 1, rooms.length - visibleCount));
@@ -27,7 +29,7 @@ export function SidebarRooms({ activeRoomId, openRoute }: SidebarRoomsProps): Re
           key={id}
           title={name}
           isNested
-          isSelected={id === activeRoomId}
+          isSelected={id === activeRoomId && !isAdding}
           onPress={() => openRoute({ name: 'Room', params: { roomId: id } })}
         />
       ))}
@@ -42,6 +44,7 @@ export function SidebarRooms({ activeRoomId, openRoute }: SidebarRoomsProps): Re
         <SidebarItem
           title="Add room"
           icon="plus"
+          isSelected={isAdding}
           isNested
           onPress={() => openRoute({ name: 'NewRoom', params: {} })}
         />

@@ -9,6 +9,7 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import { useAppStores, useServices } from '../../store/AppContext';
 import { OpenProjectContext } from '../../store/OpenProjectContext';
 import { createOpenProjectStore, type OpenProjectStore } from '../../store/openProjectStore';
+import { ProjectSnapshotProvider } from '../../store/ProjectSnapshotProvider';
 
 /** Loads a project and provides it to the workspace, or shows why it cannot. */
 export function OpenProjectProvider({
@@ -58,8 +59,10 @@ export function OpenProjectProvider({
   if (!store) return <LoadingState label="Opening project" />;
   return (
     <OpenProjectContext value={store}>
-      {/* A host inside the provider lets sheets and dialogs read the open project. */}
-      <Portal.Host>{children}</Portal.Host>
+      <ProjectSnapshotProvider>
+        {/* A host inside the provider lets sheets and dialogs read the open project. */}
+        <Portal.Host>{children}</Portal.Host>
+      </ProjectSnapshotProvider>
     </OpenProjectContext>
   );
 }

@@ -10,11 +10,15 @@ import { useLayout } from '../../theme/useLayout';
 import { SidebarRooms } from '../rooms/SidebarRooms';
 import { workspaceSections, type SectionRoute } from './sections';
 import { SidebarItem } from './SidebarItem';
-import type { OpenRoute } from './workspaceRoute';
+import {
+  findActiveSection,
+  isInsideRooms,
+  type OpenRoute,
+  type StackRoute,
+} from './workspaceRoute';
 
 interface SidebarProps {
-  activeSection: SectionRoute | undefined;
-  activeRoomId: string | undefined;
+  routes: readonly StackRoute[];
   openRoute: OpenRoute;
 }
 
@@ -22,7 +26,7 @@ function useGlazingTypeCount(kind: GlazingKind): number {
   return useProject((project) => project.glazingTypes.filter((type) => type.kind === kind).length);
 }
 
-export function Sidebar({ activeSection, activeRoomId, openRoute }: SidebarProps): ReactElement {
+export function Sidebar({ routes, openRoute }: SidebarProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout();
   const counts: Partial<Record<SectionRoute, number>> = {
@@ -31,6 +35,7 @@ export function Sidebar({ activeSection, activeRoomId, openRoute }: SidebarProps
     SkylightTypes: useGlazingTypeCount('skylight'),
     Rooms: useProject((project) => project.rooms.length),
   };
+  const activeSection = findActiveSection(routes);
   const marginBottom = Math.max(insets.bottom, spacing.md);
   return (
     <Card role="navigation" style={[styles.sidebar, { marginLeft: gutter, marginBottom }]}>
@@ -43,8 +48,8 @@ export function Sidebar({ activeSection, activeRoomId, openRoute }: SidebarProps
               isSelected={route === activeSection}
               onPress={() => openRoute({ name: route })}
             />
-            {route === 'Rooms' && activeSection === 'Rooms' && (
-              <SidebarRooms activeRoomId={activeRoomId} openRoute={openRoute} />
+            {route === 'Rooms' && isInsideRooms(routes) && (
+              <SidebarRooms routes={routes} openRoute={openRoute} />
             )}
           </Fragment>
         ))}

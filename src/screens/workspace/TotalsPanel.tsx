@@ -54,11 +54,14 @@ export function TotalsPanel({ onPressDraft }: { onPressDraft: () => void }): Rea
   // Unlike `useLiveResult`, this is not deferred, so new totals paint first.
   const result = useStoreWhileFocused(useOpenProjectStore(), (state) => state.result);
   const unitSystem = useUnitSystem();
-  const { isTablet, gutter } = useLayout();
+  const { isTablet, isSplit, gutter } = useLayout();
   const numbers = formatNumbers(result, unitSystem);
   const hasLongNumber = numbers.some((number) => number.length > MAX_LARGE_NUMBER_LENGTH);
   return (
-    <Card variant="panel" style={[styles.panel, { marginHorizontal: gutter }]}>
+    <Card
+      variant="panel"
+      style={[styles.panel, !isSplit && styles.narrowPanel, { marginHorizontal: gutter }]}
+    >
       <View style={[styles.columns, isTablet && styles.tabletColumns]}>
         {columns.map(({ label, shortLabel, icon, color }, index) => {
           const number = numbers[index] ?? NO_VALUE;
@@ -127,6 +130,8 @@ export function TotalsPanel({ onPressDraft }: { onPressDraft: () => void }): Rea
 
 const useStyles = createStylesHook((colors) => ({
   panel: { marginTop: spacing.md, padding: 0, gap: 0 },
+  // Keeps scrolled content from touching the panel.
+  narrowPanel: { marginBottom: spacing.xs },
   columns: { flexDirection: 'row', paddingVertical: spacing.sm },
   tabletColumns: { paddingVertical: spacing.md },
   column: { flex: 1, alignItems: 'center' },

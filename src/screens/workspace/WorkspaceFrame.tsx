@@ -20,12 +20,7 @@ import { Sidebar } from './Sidebar';
 import { TotalsPanel } from './TotalsPanel';
 import { UndoButtons } from './UndoButtons';
 import { useSiteSummary } from './useSiteSummary';
-import {
-  findActiveRoomId,
-  findActiveSection,
-  findRouteSection,
-  type WorkspaceRoute,
-} from './workspaceRoute';
+import { findRouteSection, type WorkspaceRoute } from './workspaceRoute';
 
 interface WorkspaceFrameProps extends PropsWithChildren {
   /** The state and dispatcher of the workspace's own stack. */
@@ -71,13 +66,7 @@ export function WorkspaceFrame({ state, dispatch, children }: WorkspaceFrameProp
           </>
         )}
         <View style={styles.body}>
-          {isSplit && (
-            <Sidebar
-              activeSection={findActiveSection(routes)}
-              activeRoomId={findActiveRoomId(routes)}
-              openRoute={openRoute}
-            />
-          )}
+          {isSplit && <Sidebar routes={routes} openRoute={openRoute} />}
           <Column fills>{children}</Column>
         </View>
       </Column>

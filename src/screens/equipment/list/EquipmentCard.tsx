@@ -17,9 +17,6 @@ import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { equipmentTypeIcons } from './equipmentTypeIcons';
 
-/** The text scale from which the icon gives its width to the text, and the badge gets a line. */
-const LARGE_FONT_SCALE = 1.4;
-
 interface EquipmentCardProps {
   unit: EquipmentSummary;
   today: CalendarDate;
@@ -33,7 +30,7 @@ export function EquipmentCard({
   isSelected,
   onOpen,
 }: EquipmentCardProps): ReactElement {
-  const isLargeText = useTheme().fontScale >= LARGE_FONT_SCALE;
+  const { isLargeText } = useTheme();
   const name = formatEquipmentName(unit);
   const overline = joinDetails([equipmentTypeLabels[unit.type], unit.site ?? unit.projectName]);
   const lastService = unit.lastServiceDate
@@ -54,7 +51,7 @@ export function EquipmentCard({
       <Card variant={isSelected ? 'selected' : 'outlined'} style={styles.card}>
         {!isLargeText && <IconTile icon={equipmentTypeIcons[unit.type]} size={50} />}
         <Column fills style={styles.text}>
-          <Row wraps={isLargeText} justify="space-between">
+          <Row wraps={isLargeText} justify="space-between" style={styles.overline}>
             <AppText variant="secondary" numberOfLines={1} style={styles.truncated}>
               {overline}
             </AppText>
@@ -69,7 +66,7 @@ export function EquipmentCard({
                 {unit.location}
               </AppText>
             )}
-            <AppText variant="secondary">
+            <AppText variant="secondary" style={styles.whole}>
               {unit.location && !isLargeText ? ` · ${lastService}` : lastService}
             </AppText>
           </Row>
@@ -80,10 +77,13 @@ export function EquipmentCard({
 }
 
 const styles = StyleSheet.create({
-  control: { marginBottom: spacing.md },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
+  control: { flexGrow: 1 },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
   text: { gap: 2 },
   truncated: { flexShrink: 1 },
+  whole: { flexShrink: 0 },
+  // The height of a badge, so that cards with and without one match.
+  overline: { minHeight: 22 },
   details: { gap: 0 },
   stackedDetails: { flexDirection: 'column', alignItems: 'stretch' },
 });

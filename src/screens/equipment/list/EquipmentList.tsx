@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FailureState } from '../../../components/FailureState';
 import { LoadingState } from '../../../components/LoadingState';
 import { useToday } from '../../../store/useToday';
+import { spacing } from '../../../theme/metrics';
 import { EquipmentCard } from './EquipmentCard';
 import type { EquipmentSummaries } from './useEquipmentSummaries';
 
@@ -11,6 +13,7 @@ interface EquipmentListProps {
   units: EquipmentSummaries;
   emptyState: ReactElement;
   selectedId?: string;
+  columnCount?: number;
   onOpen: (equipmentId: string) => void;
 }
 
@@ -18,6 +21,7 @@ export function EquipmentList({
   units,
   emptyState,
   selectedId,
+  columnCount = 1,
   onOpen,
 }: EquipmentListProps): ReactElement {
   const today = useToday();
@@ -29,14 +33,18 @@ export function EquipmentList({
   return (
     <FlashList
       data={units.data}
+      numColumns={columnCount}
+      style={styles.list}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <EquipmentCard
-          unit={item}
-          today={today}
-          isSelected={item.id === selectedId}
-          onOpen={onOpen}
-        />
+        <View style={styles.cell}>
+          <EquipmentCard
+            unit={item}
+            today={today}
+            isSelected={item.id === selectedId}
+            onOpen={onOpen}
+          />
+        </View>
       )}
       onEndReached={units.loadMore}
       // A unit that is added or edited moves to the top, where it must come into view.
@@ -46,3 +54,8 @@ export function EquipmentList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.md / 2 },
+  cell: { flexGrow: 1, paddingHorizontal: spacing.md / 2, paddingBottom: spacing.md },
+});
