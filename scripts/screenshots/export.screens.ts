@@ -7,6 +7,7 @@ import {
   enterText,
   launchApp,
   openProject,
+  openSection,
   pressControl,
   test,
 } from '../../test/browser/support/preview';
@@ -56,6 +57,9 @@ test('draft, failure and empty profile', async ({ page }) => {
 });
 
 test('nothing to export', async ({ page }) => {
-  await openExportSheet(page, { projects: [createHouse(0)] });
+  await launchApp(page, { projects: [createHouse(0)] });
+  await openProject(page, '14 Alder');
+  await openSection(page, 'Results');
+  await pressControl(page, 'Export');
   await captureScreen(page, 'export-no-rooms');
 });

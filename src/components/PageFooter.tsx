@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FORM_WIDTH, spacing } from '../theme/metrics';
 import { createStylesHook } from '../theme/ThemeProvider';
 import { useLayout } from '../theme/useLayout';
+import { AppText } from './AppText';
 import { Column } from './Column';
 import { Grid } from './Grid';
 import { Notice } from './Notice';
@@ -12,10 +13,12 @@ import { Notice } from './Notice';
 interface PageFooterProps extends PropsWithChildren {
   /** Why the form was not saved. */
   error?: string;
+  /** What the main button will do. */
+  note?: string;
 }
 
 /** The buttons under a page, in equal widths and clear of the home bar. */
-export function PageFooter({ error, children }: PageFooterProps): ReactElement {
+export function PageFooter({ error, note, children }: PageFooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout();
@@ -24,6 +27,11 @@ export function PageFooter({ error, children }: PageFooterProps): ReactElement {
     <View style={styles.bar}>
       <Column gap="sm" style={[styles.footer, { paddingHorizontal: gutter, paddingBottom }]}>
         {error ? <Notice tone="danger" message={error} /> : null}
+        {note ? (
+          <AppText variant="secondary" align="center" maxScale={1.3}>
+            {note}
+          </AppText>
+        ) : null}
         <Grid minItemWidth={70}>{children}</Grid>
       </Column>
     </View>

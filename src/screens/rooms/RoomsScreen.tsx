@@ -7,19 +7,19 @@ import { PageFooter } from '../../components/PageFooter';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useProject } from '../../store/OpenProjectContext';
 import { useLayout } from '../../theme/useLayout';
+import { TYPICAL_HOUSE_LABEL } from '../projects/typicalHouseText';
 import { WorkspacePage } from '../workspace/WorkspacePage';
+import { addFirstRoomLabels } from './addFirstRoomLabels';
 import { RoomList } from './RoomList';
 
 const emptyTexts = {
   room: {
     title: 'No rooms yet',
     message: 'Pick a name, type the length and width, and tap the outside walls.',
-    action: 'Add room',
   },
   block: {
     title: 'No house yet',
     message: 'A block load treats the whole house as one room. Start with its floor area.',
-    action: 'Enter the whole house',
   },
 };
 
@@ -29,18 +29,24 @@ export function RoomsScreen(): ReactElement {
   const rooms = useProject((project) => project.rooms);
   const mode = useProject((project) => project.mode);
   const hasCity = useProject((project) => findCity(project.cityId) !== undefined);
+  const hasTypicalHouse = useProject((project) => project.typicalHouse !== undefined);
   const [isReordering, setIsReordering] = useState(false);
   const addRoom = (): void => navigation.push('NewRoom', {});
 
   if (rooms.length === 0) {
-    const { title, message, action } = emptyTexts[mode];
+    const { title, message } = emptyTexts[mode];
     return (
       <WorkspacePage title="Rooms" hasSplitHeading={false}>
         <EmptyState drawing="room" {...{ title, message }}>
-          <Button label={action} icon="plus" variant="primary" onPress={addRoom} />
-          {mode === 'block' && hasCity && (
+          <Button
+            label={addFirstRoomLabels[mode]}
+            icon="plus"
+            variant="primary"
+            onPress={addRoom}
+          />
+          {hasCity && (mode === 'block' || !hasTypicalHouse) && (
             <Button
-              label="Quick estimate"
+              label={mode === 'block' ? 'Quick estimate' : TYPICAL_HOUSE_LABEL}
               icon="flash"
               onPress={() => navigation.push('TypicalHouse')}
             />

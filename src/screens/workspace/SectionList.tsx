@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { PageFooter } from '../../components/PageFooter';
 import { RowGroup } from '../../components/RowGroup';
@@ -9,6 +10,7 @@ import { useUnitSystem } from '../../store/AppContext';
 import { useLiveResult, useProject } from '../../store/OpenProjectContext';
 import { ExportButton } from '../export/ExportButton';
 import { ProjectMenuButton } from '../projects/ProjectMenuButton';
+import { addFirstRoomLabels } from '../rooms/addFirstRoomLabels';
 import { workspaceSections } from './sections';
 import { describeSections } from './sectionSummaries';
 import { useSiteSummary } from './useSiteSummary';
@@ -37,7 +39,16 @@ export function SectionList(): ReactElement {
         </RowGroup>
       </ScrollPage>
       <PageFooter>
-        <ExportButton />
+        {project.rooms.length > 0 ? (
+          <ExportButton />
+        ) : (
+          <Button
+            label={addFirstRoomLabels[project.mode]}
+            icon="plus"
+            variant="primary"
+            onPress={() => navigation.push('NewRoom', {})}
+          />
+        )}
       </PageFooter>
     </WorkspacePage>
   );

@@ -191,7 +191,9 @@ describe('an incomplete project', () => {
     ['Pick a city first', { cityId: undefined }],
     ['Add a room first', { rooms: [] }],
   ])('says "%s" and offers no export', async (expectedTitle, changes) => {
-    await openExportSheet(undefined, changes);
+    await renderApp({ projects: [{ ...createHouse(1), ...changes }], size: 'tablet' });
+    await openProject('14 Alder');
+    await pressControl('Export');
     expect(screen.getByText(expectedTitle)).toBeTruthy();
     expect(screen.queryByLabelText('Share')).toBeNull();
   });

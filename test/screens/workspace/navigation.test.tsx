@@ -1,13 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, TextInput } from 'react-native';
 
 import { createHouse } from '../../support/createHouse';
 import {
   advanceTime,
   enterText,
   getInput,
+  openProject,
   openSection,
   pressControl,
+  renderApp,
   resizeWindow,
 } from '../../support/renderApp';
 import { renderRoom, renderRooms } from '../../support/renderRoom';
@@ -87,11 +89,56 @@ describe('an unsaved form', () => {
     expect(getInput('Bedrooms')).toBeTruthy();
   });
 
+  it('focuses the first missing value on the first Save', async () => {
+    await renderRooms(createHouse(0));
+    await pressControl('Add room');
+    const focusedLabels: string[] = [];
+    jest.spyOn(TextInput.prototype, 'focus').mockImplementation(function (this: TextInput) {
+      focusedLabels.push(String(this.props['aria-label']));
+    });
+    await pressControl('Save');
+    expect(focusedLabels).toEqual(['Room name']);
+  });
+
   it('stores nothing after Discard', async () => {
     const loadProject = await renderUnsavedSurface('phone');
     await pressControl('Cancel');
     await pressControl('Discard');
     expect((await loadProject()).rooms).toEqual(createHouse(1).rooms);
+  });
+});
+
+describe('the sidebar', () => {
+  it('selects the open room', async () => {
+    await renderRoom(createHouse(2), { size: 'tablet' });
+    expect(screen.getByRole('button', { name: 'Living room', selected: true })).toBeTruthy();
+  });
+
+  it('does not repeat the rooms beside their list', async () => {
+    await renderRooms(createHouse(2), { size: 'tablet' });
+    expect(screen.getAllByText('Kitchen')).toHaveLength(1);
+  });
+
+  it('selects no section while Setup is open', async () => {
+    await renderRooms(createHouse(2), { size: 'tablet' });
+    await pressControl('Setup');
+    expect(screen.getByRole('button', { name: 'Rooms, 2', selected: false })).toBeTruthy();
+  });
+});
+
+describe('a project without rooms', () => {
+  it('offers its first room from the phone’s section list', async () => {
+    const project = createHouse(0);
+    await renderApp({ projects: [project], size: 'phone' });
+    await openProject(project.name);
+    await pressControl('Add room');
+    expect(getInput('Length')).toBeTruthy();
+  });
+
+  it('offers a typical house from the Rooms screen', async () => {
+    await renderRooms(createHouse(0));
+    await pressControl('Start from a typical house');
+    expect(screen.getByRole('heading', { name: 'Typical house' })).toBeTruthy();
   });
 });
 

@@ -9,7 +9,11 @@ import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
 import { formatCalendarMonth, type CalendarDate } from '../../../domain/calendarDate';
-import { equipmentTypeLabels, formatEquipmentName, joinDetails } from '../../../domain/equipment';
+import {
+  formatEquipmentCaption,
+  formatEquipmentName,
+  joinDetails,
+} from '../../../domain/equipment';
 import { createNextService, formatDueBadge } from '../../../domain/serviceStatus';
 import { dueStateTones } from '../../../reports/equipmentDueTones';
 import type { EquipmentSummary } from '../../../storage/equipment/equipmentSummaries';
@@ -32,7 +36,7 @@ export function EquipmentCard({
 }: EquipmentCardProps): ReactElement {
   const { isLargeText } = useTheme();
   const name = formatEquipmentName(unit);
-  const overline = joinDetails([equipmentTypeLabels[unit.type], unit.site ?? unit.projectName]);
+  const overline = formatEquipmentCaption(unit, unit.site ?? unit.projectName);
   const lastService = unit.lastServiceDate
     ? `Serviced ${formatCalendarMonth(unit.lastServiceDate)}`
     : 'No service logged';
