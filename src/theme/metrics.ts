@@ -11,3 +11,6 @@ export const MAX_FORM_WIDTH = 720;
 
 /** Window widths from which the tablet layout and the split view apply. */
 export const breakpoints = { tablet: 600, split: 900 } as const;
+
+/** How far a list renders beyond its viewport. FlashList's default differs by platform. */
+export const LIST_DRAW_DISTANCE = 250;

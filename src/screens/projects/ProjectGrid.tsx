@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatLastEdited } from '../../domain/lastEdited';
 import type { ProjectSummary } from '../../storage/projects/projectSummaries';
-import { spacing } from '../../theme/metrics';
+import { LIST_DRAW_DISTANCE, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
@@ -49,6 +49,7 @@ export function ProjectGrid({ summaries, listKey, onEndReached }: ProjectGridPro
         ref={listRef}
         data={summaries}
         numColumns={columnCount}
+        drawDistance={LIST_DRAW_DISTANCE}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View style={styles.cell}>

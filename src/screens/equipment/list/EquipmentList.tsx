@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FailureState } from '../../../components/FailureState';
 import { LoadingState } from '../../../components/LoadingState';
 import { useToday } from '../../../store/useToday';
-import { spacing } from '../../../theme/metrics';
+import { LIST_DRAW_DISTANCE, spacing } from '../../../theme/metrics';
 import { EquipmentCard } from './EquipmentCard';
 import type { EquipmentSummaries } from './useEquipmentSummaries';
 
@@ -35,6 +35,7 @@ export function EquipmentList({
       data={units.data}
       numColumns={columnCount}
       style={styles.list}
+      drawDistance={LIST_DRAW_DISTANCE}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={styles.cell}>
