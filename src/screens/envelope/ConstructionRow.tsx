@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import type { Construction } from '../../catalog/constructions';
 import { AppText } from '../../components/AppText';
-import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useUnitSystem } from '../../store/AppContext';
 import { spacing } from '../../theme/metrics';
-import { ThermalFigureColumn } from './ThermalFigureColumn';
+import { ThermalFigureRow } from './ThermalFigureRow';
 import { formatThermalFigures } from './typeText';
 
 interface ConstructionRowProps {
@@ -32,14 +31,13 @@ export function ConstructionRow({
       onPress={() => onPick(construction)}
       style={styles.row}
     >
-      <Column fills>
+      {isSelected && <Icon name="check-circle" color="action" />}
+      <ThermalFigureRow figures={figures}>
         <AppText variant="rowTitle" color={isSelected ? 'action' : 'text'}>
           {name}
         </AppText>
         <AppText variant="secondary">{`${number} · ${description}`}</AppText>
-      </Column>
-      {isSelected && <Icon name="check-circle" color="action" />}
-      <ThermalFigureColumn lines={figures} />
+      </ThermalFigureRow>
     </Touchable>
   );
 }

@@ -4,6 +4,7 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import { glazingKindLabels } from '../../domain/glazingLabels';
 import type { GlazingKind } from '../../domain/glazingType';
 import { useProject } from '../../store/OpenProjectContext';
+import { formatCount } from '../../units/formatCount';
 import { openingIcons } from '../rooms/roomIcons';
 import { TypeListPage } from './TypeListPage';
 
@@ -20,7 +21,7 @@ export function GlazingTypesPage({ kind }: { kind: GlazingKind }): ReactElement 
   return (
     <TypeListPage
       subject={subject}
-      groups={[{ title: `${subject}s`, icon: openingIcons[kind], types }]}
+      groups={[{ title: formatCount(types.length, 'type'), icon: openingIcons[kind], types }]}
       emptyState={{ drawing: kind, message: emptyMessages[kind] }}
       openEditor={(parameters) => navigation.navigate('GlazingType', { ...parameters, kind })}
     />

@@ -28,7 +28,7 @@ const internalShadeHelp: Record<InternalShade, string> = {
 
 const externalShadeHelp: Record<ExternalShade, string> = {
   none: 'Nothing outside blocks the sun.',
-  screen: 'An insect or solar screen. Choose which under More detail.',
+  screen: 'Choose which kind under More detail.',
   trees: 'Trees that keep direct sun off the glass through the summer.',
 };
 

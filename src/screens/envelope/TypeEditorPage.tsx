@@ -1,11 +1,11 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import type { Room } from '../../domain/room';
 import { confirmTypes, removeType } from '../../domain/typeEdits';
@@ -72,7 +72,9 @@ export function TypeEditorPage<Type extends { name: string; isAssumed?: boolean 
           <Card>
             <AppText>{rooms.length > 0 ? formatRoomNames(rooms) : 'No rooms yet'}</AppText>
             {usageNote ? <AppText variant="secondary">{usageNote}</AppText> : null}
-            <Button label="Duplicate type" icon="content-copy" onPress={onDuplicate} />
+            <Row>
+              <Chip label="Duplicate type" icon="content-copy" onPress={onDuplicate} />
+            </Row>
           </Card>
         </Section>
       )}
@@ -82,11 +84,9 @@ export function TypeEditorPage<Type extends { name: string; isAssumed?: boolean 
           message={`${record.value.name} can’t be deleted until these rooms use another type:`}
           onDismiss={() => setIsRefusing(false)}
         >
-          {rooms.map((room) => (
-            <AppText key={room.id} variant="rowTitle">
-              {room.name}
-            </AppText>
-          ))}
+          <Card variant="inset">
+            <AppText variant="rowTitle">{formatRoomNames(rooms, rooms.length)}</AppText>
+          </Card>
         </ConfirmDialog>
       )}
     </EditorPage>

@@ -23,7 +23,7 @@ export interface TypeGroup {
   types: readonly (EnvelopeType | GlazingType)[];
 }
 
-export interface TypeListProps {
+interface TypeListProps {
   groups: readonly TypeGroup[];
   onOpen: (typeId: string) => void;
 }
@@ -75,6 +75,7 @@ export function TypeList({ groups, onOpen }: TypeListProps): ReactElement {
             usage={describeUsage(roomsByTypeId.get(type.id) ?? [])}
             isFirst={index === 0}
             isLast={index === group.types.length - 1}
+            hasAssumedSibling={assumedIds.length > 0}
             onOpen={() => onOpen(type.id)}
             onConfirm={() => confirm([type.id])}
           />

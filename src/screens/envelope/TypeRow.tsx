@@ -12,10 +12,12 @@ import type { EnvelopeType } from '../../domain/envelopeType';
 import type { GlazingType } from '../../domain/glazingType';
 import { useUnitSystem } from '../../store/AppContext';
 import { BORDER_WIDTH, radii, spacing } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/ThemeProvider';
+import { createStylesHook, useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
-import { ThermalFigureColumn } from './ThermalFigureColumn';
+import { ThermalFigureRow } from './ThermalFigureRow';
 import { describeType, formatThermalFigures } from './typeText';
+
+const ACTION_CELL_WIDTH = 116;
 
 interface TypeRowProps {
   type: EnvelopeType | GlazingType;
@@ -24,6 +26,8 @@ interface TypeRowProps {
   /** The rows of a group draw one card between them. */
   isFirst: boolean;
   isLast: boolean;
+  /** Leaves the width of a Confirm chip, so that the figures of all rows align. */
+  hasAssumedSibling: boolean;
   onOpen: () => void;
   onConfirm: () => void;
 }
@@ -34,15 +38,19 @@ export function TypeRow({
   usage,
   isFirst,
   isLast,
+  hasAssumedSibling,
   onOpen,
   onConfirm,
 }: TypeRowProps): ReactElement {
   const styles = useStyles();
   const { isTablet } = useLayout();
+  const { fontScale } = useTheme();
   const unitSystem = useUnitSystem();
   const figures = formatThermalFigures(type, unitSystem);
   const description = describeType(type, unitSystem);
   const spokenParts = [type.name, type.isAssumed && 'assumed', description, ...figures, usage];
+  const hasInlineChip = isTablet && type.isAssumed;
+  const actionCellStyle = [styles.actionCell, { minWidth: ACTION_CELL_WIDTH * fontScale }];
   const assumedBadge = type.isAssumed && <Badge label="Assumed" tone="warning" />;
   const confirmChip = type.isAssumed && (
     <Chip label="Confirm" spokenLabel={`Confirm ${type.name}`} icon="check" onPress={onConfirm} />
@@ -56,7 +64,7 @@ export function TypeRow({
           style={styles.row}
         >
           {isTablet && <IconTile icon={icon} />}
-          <Column fills>
+          <ThermalFigureRow figures={figures}>
             <Row>
               <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
                 {type.name}
@@ -71,11 +79,14 @@ export function TypeRow({
                 {usage}
               </AppText>
             )}
-          </Column>
-          <ThermalFigureColumn lines={figures} />
-          <Icon name="chevron-right" color="secondaryText" />
+          </ThermalFigureRow>
+          {!hasInlineChip && (
+            <Column style={isTablet && hasAssumedSibling && actionCellStyle}>
+              <Icon name="chevron-right" color="secondaryText" />
+            </Column>
+          )}
         </Touchable>
-        {isTablet && confirmChip}
+        {hasInlineChip && <Column style={actionCellStyle}>{confirmChip}</Column>}
       </Row>
       {!isTablet && type.isAssumed && (
         <Row wraps justify="space-between" style={styles.assumption}>
@@ -114,5 +125,6 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  actionCell: { alignItems: 'flex-end' },
   assumption: { paddingBottom: spacing.md },
 }));

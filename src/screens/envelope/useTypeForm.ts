@@ -10,7 +10,7 @@ interface TypeFields {
   isAssumed?: boolean;
 }
 
-export interface TypeForm<Type, Draft> {
+interface TypeForm<Type, Draft> {
   /** For the page, which saves the type. */
   record: RecordEditor<Type>;
   /** For the fields. Every edit confirms an assumed type. */

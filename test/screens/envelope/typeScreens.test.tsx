@@ -207,7 +207,7 @@ describe('deleting', () => {
     await pressControl('Delete');
 
     const dialog = within(screen.getByLabelText('This type is in use'));
-    expect(dialog.getByText('Living room')).toBeTruthy();
+    expect(dialog.getByText('Living room, Kitchen')).toBeTruthy();
   });
 
   it('removes an unused type and returns to the list', async () => {
