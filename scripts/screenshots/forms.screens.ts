@@ -82,6 +82,17 @@ test('glazing types', async ({ page }) => {
   await captureScreen(page, 'types-skylight-empty');
 });
 
+test('a new skylight type in SI', async ({ page }) => {
+  await launchApp(page, { projects: [createHouse()], settings: { units: 'SI' } });
+  await openProject(page, '14 Alder');
+  await openSection(page, 'Skylight types');
+  await pressControl(page, 'Add skylight type');
+  await pressControl(page, /^Construction:/);
+  await captureScreen(page, 'types-picker-si');
+  await page.getByRole('radio', { name: /SHGC/ }).first().click();
+  await captureScreen(page, 'types-skylight-si');
+});
+
 test('assumed systems', async ({ page }) => {
   await launchApp(page, { projects: [createAssumedHouse()] });
   await openProject(page, '14 Alder');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Project } from '../../src/domain/project';
+import { updateSurface } from '../../src/domain/roomEdits';
 import { defaultSettings } from '../../src/domain/settings';
 import { applyTypicalHouse } from '../../src/templates/typicalHouse';
 import {
@@ -69,7 +70,7 @@ test('room editor', async ({ page }) => {
   await pressControl(page, /^Edit South wall/);
   await captureScreen(page, 'rooms-surface-generated');
   await pressControl(page, 'Other opening');
-  await getInput(page, 'Size').fill('16080');
+  await enterText(page, 'Size', '16080');
   await pressControl(page, 'Save');
   await captureScreen(page, 'rooms-opening-too-large');
 });
@@ -110,6 +111,32 @@ test('many rooms with a long name in SI', async ({ page }) => {
   await pressControl(page, /^Basement floor,/);
   await pressControl(page, /^West side/);
   await captureScreen(page, 'rooms-editor-basement-si');
+  await scrollToText(page, 'Below grade');
+  await captureScreen(page, 'rooms-editor-depth-assumed');
+});
+
+test('a room entered by floor area, then drawn', async ({ page }) => {
+  const wallPath = { roomId: 'room-1', surfaceId: 'room-1-wall-1' };
+  const house = updateSurface(createHouse(2), wallPath, (wall) => ({
+    ...wall,
+    adjacentSpace: 'unconditioned',
+  }));
+  await openRooms(page, house);
+  await pressControl(page, /^Living room,/);
+  await captureScreen(page, 'rooms-editor-by-area');
+  await pressControl(page, 'Room actions');
+  await captureScreen(page, 'rooms-menu');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Draw from length and width');
+  await enterText(page, 'Length', '22');
+  await enterText(page, 'Width', '16');
+  await captureScreen(page, 'rooms-draw');
+  await pressControl(page, 'Draw');
+  await pressControl(page, /^South side/);
+  await captureScreen(page, 'rooms-replace-surface');
+  await pressControl(page, 'Replace it');
+  await pressControl(page, /^Turn the room/);
+  await captureScreen(page, 'rooms-turn');
 });
 
 test('whole house', async ({ page }) => {

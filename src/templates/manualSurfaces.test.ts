@@ -1,3 +1,4 @@
+import { calculateValidProject } from '../../test/support/calculateValidProject';
 import {
   createDrawnHouse,
   createTestId,
@@ -11,7 +12,6 @@ import type { Project } from '../domain/project';
 import type { Surface } from '../domain/room';
 import { saveSurface, updateRoom } from '../domain/roomEdits';
 import type { SpaceBelow } from '../domain/roomLayout';
-import { calculateValidProject } from '../../test/support/calculateValidProject';
 import { replaceOverlappingSurfaces } from './manualSurfaces';
 
 const libraryTypes = [

@@ -25,7 +25,7 @@ export const areaRoomInputSchema = roomSchema.pick({
   floorAreaFt2: true,
   ceilingHeightFt: true,
 });
-export type AreaRoomInput = z.infer<typeof areaRoomInputSchema>;
+type AreaRoomInput = z.infer<typeof areaRoomInputSchema>;
 
 export const roomDimensionsSchema = roomLayoutSchema.pick({ lengthFt: true, widthFt: true });
 export type RoomDimensions = z.infer<typeof roomDimensionsSchema>;
@@ -36,7 +36,7 @@ export const drawnRoomInputSchema = roomSchema
 export type DrawnRoomInput = z.infer<typeof drawnRoomInputSchema>;
 
 export type RoomInput = AreaRoomInput | DrawnRoomInput;
-export type RoomDefaults = Omit<DrawnRoomInput, 'name' | keyof RoomDimensions>;
+type RoomDefaults = Omit<DrawnRoomInput, 'name' | keyof RoomDimensions>;
 export type RoomDraft = RoomDefaults & Partial<AreaRoomInput & RoomDimensions>;
 
 /** What lies under the ground floor, which is where a survey starts. */

@@ -36,7 +36,7 @@ export const floorRolesByFoundation = {
   heatedBasement: 'basementFloor',
 } as const satisfies Record<Foundation, EnvelopeRole>;
 
-export interface EstimateInputs {
+interface EstimateInputs {
   /** Above grade, over all stories. */
   floorAreaFt2: number;
   storyCount: number;

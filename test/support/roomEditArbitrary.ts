@@ -22,6 +22,8 @@ import {
   setLayoutGeometry,
   type BoundaryChange,
 } from '../../src/templates/layoutEdits';
+import { findPartSurface } from '../../src/templates/layoutSurfaces';
+import { replaceOverlappingSurfaces } from '../../src/templates/manualSurfaces';
 import { addRoom, drawRoom, getRoomDefaults } from '../../src/templates/newRoom';
 import { addPresetOpening } from '../../src/templates/openingPresets';
 import { createTestId } from './drawnHouse';
@@ -54,6 +56,13 @@ const roomEdit = fc.oneof<fc.MaybeWeightedArbitrary<RoomEdit>[]>(
     ),
     weight: 6,
   },
+  boundaryChange.map(
+    (change): RoomEdit =>
+      (project, room) =>
+        findPartSurface(room, change.part)
+          ? project
+          : replaceOverlappingSurfaces(project, room.id, change, createTestId),
+  ),
   dimensions.map((changes) => toRoomEdit((room) => setLayoutGeometry(room, changes))),
   fc
     .constantFrom(...compassOrientations)

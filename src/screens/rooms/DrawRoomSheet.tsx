@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '../../components/AppText';
 import { Sheet } from '../../components/Sheet';
 import type { RoomDimensions } from '../../templates/newRoom';
 import { RoomDimensionsForm } from './RoomDimensionsForm';
@@ -11,11 +12,10 @@ interface DrawRoomSheetProps {
 
 export function DrawRoomSheet({ onDraw, onDismiss }: DrawRoomSheetProps): ReactElement {
   return (
-    <Sheet
-      title="Draw the room"
-      subtitle="The floor area follows. Surfaces that you added stay as they are."
-      onDismiss={onDismiss}
-    >
+    <Sheet title="Draw the room" onDismiss={onDismiss}>
+      <AppText variant="secondary">
+        The floor area follows. Surfaces that you added stay as they are.
+      </AppText>
       <RoomDimensionsForm onSubmit={onDraw} />
     </Sheet>
   );

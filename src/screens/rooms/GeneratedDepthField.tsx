@@ -4,6 +4,7 @@ import type { Room, Surface } from '../../domain/room';
 import {
   confirmDepth,
   hasAssumedDepth,
+  isBelowGrade,
   setFloorDepth,
   setWallDepth,
 } from '../../templates/basementDepth';
@@ -24,6 +25,7 @@ export function GeneratedDepthField({ room, surface }: GeneratedDepthFieldProps)
   return (
     <DepthField
       part={isFloor ? 'floor' : 'wall'}
+      isNeeded={isBelowGrade(room, surface)}
       value={isFloor ? room.floorDepthBelowGradeFt : surface.depthBelowGradeFt}
       onChange={(depthFt, typingId) =>
         editor.edit((current) => setDepth(current, depthFt), typingId)

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ValueRow } from '../../components/ValueRow';
 import { getNetAreaFt2, hasNetArea, type SurfaceAreas } from '../../domain/room';
@@ -13,10 +14,18 @@ interface NetAreaRowProps extends SurfaceAreas {
 
 export function NetAreaRow({ label, ...areas }: NetAreaRowProps): ReactElement {
   const unitSystem = useUnitSystem();
-  const netArea = formatQuantity(getNetAreaFt2(areas), 'area', unitSystem);
+  const area = formatQuantity(Math.abs(getNetAreaFt2(areas)), 'area', unitSystem);
   return (
     <Card variant="inset" style={styles.card}>
-      <ValueRow label={label} value={hasNetArea(areas) ? netArea : 'None left'} />
+      {hasNetArea(areas) ? (
+        <ValueRow label={label} value={area} />
+      ) : (
+        <ValueRow
+          label={label}
+          value="None left"
+          badge={<Badge label={`${area} over`} tone="danger" />}
+        />
+      )}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { useDraftEditor } from '../../components/fields/useDraftEditor';
@@ -38,8 +39,8 @@ export function NewRoomScreen({ route }: StaticScreenProps<{ name?: string }>): 
   const { createId } = useServices();
   const store = useOpenProjectStore();
   const { editProject } = useProjectActions();
-  const hasTwoColumns = useHasTwoColumns();
-  const { isTablet } = useLayout();
+  const { isTablet, isSplit } = useLayout();
+  const hasTwoColumns = useHasTwoColumns() && isSplit;
   const isTyping = useIsTyping();
   const isBlock = useProject((project) => project.mode === 'block');
   const [isByArea, setIsByArea] = useState(isBlock);
@@ -105,7 +106,8 @@ export function NewRoomScreen({ route }: StaticScreenProps<{ name?: string }>): 
   return (
     <WorkspacePage
       title={isCompact ? pickedName : 'New room'}
-      hasSplitHeading={false}
+      hasSplitHeading={!hasTwoColumns}
+      isForm
       canUndo={false}
     >
       {hasTwoColumns ? (
@@ -113,6 +115,9 @@ export function NewRoomScreen({ route }: StaticScreenProps<{ name?: string }>): 
           fields={editor.fields}
           left={
             <>
+              <AppText variant="title" role="heading">
+                New room
+              </AppText>
               {sizeFields}
               {options}
             </>

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { Column } from '../../components/Column';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { useStackNavigation } from '../../components/useStackNavigation';
@@ -34,7 +36,8 @@ export function OpeningChips({ path, surface }: OpeningChipsProps): ReactElement
   const unitSystem = useUnitSystem();
   const { editProject } = useProjectActions();
   const project = useProject((current) => current);
-  const presets = useOpeningPresets(path.roomId, getOpeningKinds(project, surface));
+  const kinds = getOpeningKinds(project, surface);
+  const presets = useOpeningPresets(path.roomId, kinds);
   const [refusal, setRefusal] = useState<{ surface: Surface; message: string }>();
 
   function addOpening(preset: OpeningPreset): void {
@@ -53,7 +56,8 @@ export function OpeningChips({ path, surface }: OpeningChipsProps): ReactElement
   }
 
   return (
-    <>
+    <Column gap="sm">
+      {presets.length > 0 && <AppText variant="label">{`Add a ${kinds.join(' or ')}`}</AppText>}
       <Row wraps>
         {presets.map((preset) => {
           const size = describeOpeningSize(preset, unitSystem);
@@ -61,7 +65,6 @@ export function OpeningChips({ path, surface }: OpeningChipsProps): ReactElement
           return (
             <Chip
               key={getPresetKey(preset)}
-              icon="plus"
               label={`${size}${kindSuffixes[preset.kind]}${typeName}`}
               spokenLabel={`Add ${size} ${preset.kind}${typeName}`}
               onPress={() => addOpening(preset)}
@@ -77,6 +80,6 @@ export function OpeningChips({ path, surface }: OpeningChipsProps): ReactElement
         />
       </Row>
       {refusal?.surface === surface && <Notice tone="danger" message={refusal.message} />}
-    </>
+    </Column>
   );
 }

@@ -12,7 +12,7 @@ import type { Surface } from '../../domain/room';
 import type { SurfacePath } from '../../domain/roomEdits';
 import { useUnitSystem } from '../../store/AppContext';
 import { useProject } from '../../store/OpenProjectContext';
-import { spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { openingIcons } from './roomIcons';
 import { describeOpeningSize } from './surfaceText';
 
@@ -29,7 +29,7 @@ export function OpeningRows({ path, surface }: OpeningRowsProps): ReactElement |
   const types = listOpeningTypes({ envelopeTypes, glazingTypes });
   if (surface.openings.length === 0) return null;
   return (
-    <Card variant="inset" style={styles.card}>
+    <Card style={styles.card}>
       {surface.openings.map((opening) => {
         const type = findRecord(types, opening.typeId);
         const amount = `${opening.count} × ${describeOpeningSize(opening, unitSystem)}`;
@@ -55,7 +55,7 @@ export function OpeningRows({ path, surface }: OpeningRowsProps): ReactElement |
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
+  card: { gap: 0, paddingHorizontal: spacing.md, paddingVertical: 0, borderRadius: radii.inset },
   row: {
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',

@@ -21,7 +21,7 @@ import { LightWellFields } from './LightWellFields';
 import { NetAreaRow } from './NetAreaRow';
 import { OpeningSizeField } from './OpeningSizeField';
 import { OpeningTypeField } from './OpeningTypeField';
-import { openingKindLabels } from './surfaceText';
+import { getSurfaceName, openingKindLabels } from './surfaceText';
 
 export function OpeningScreen({
   route,
@@ -89,7 +89,7 @@ export function OpeningScreen({
         </Grid>
         {surface && (
           <NetAreaRow
-            label="Net area of the surface"
+            label={`${getSurfaceName(surface, findRecord(project.envelopeTypes, surface.envelopeTypeId))}, net area`}
             grossAreaFt2={surface.grossAreaFt2}
             openings={[...removeRecord(surface.openings, openingId), { areaFt2, count }]}
           />

@@ -22,8 +22,8 @@ export function OverlapDialog({
 }: OverlapDialogProps): ReactElement {
   return (
     <ConfirmDialog
-      title="This room already has a surface there"
-      message={`Keeping both counts both. Replacing it keeps its openings and ${changes.length > 0 ? 'changes only this:' : 'details.'}`}
+      title="Replace the surface there?"
+      message={`Keeping both counts both. Replacing keeps its openings${changes.length > 0 ? ' and changes:' : '.'}`}
       actions={[
         { label: 'Keep both', onPress: onKeepBoth },
         { label: 'Replace it', onPress: onReplace },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -11,38 +11,49 @@ import { ValueRow } from '../../components/ValueRow';
 import { quantityRules } from '../../domain/quantityRules';
 import { findRecord } from '../../domain/records';
 import type { Room } from '../../domain/room';
+import { useProject } from '../../store/OpenProjectContext';
 import { confirmDepth, hasAssumedDepth, setFloorDepth } from '../../templates/basementDepth';
 import { formatNumber } from '../../units/formatQuantity';
 import { DepthField } from './DepthField';
 import { useRoomEditor } from './useRoomEditor';
 import { useRoomsTable } from './useRoomsTable';
 
-export function RoomDetails({ room }: { room: Room }): ReactElement {
+interface RoomDetailsProps {
+  room: Room;
+  /** Opens the details where nothing else fills their column. */
+  hasSpareHeight: boolean;
+}
+
+export function RoomDetails({ room, hasSpareHeight }: RoomDetailsProps): ReactElement {
   const editor = useRoomEditor(room);
+  const isRoomByRoom = useProject((project) => project.mode === 'room');
+  // Read once, so that clearing a field does not hide it.
+  const [hadOwnGains] = useState(room.people !== undefined || room.applianceBtuh !== undefined);
   const table = useRoomsTable();
   const row = table && findRecord(table.rows, room.id);
   const formatLoad = (load: number): string => `${formatNumber(load, 0)} ${table?.totals.unit}`;
   return (
-    <Disclosure
-      subject="room"
-      isInitiallyOpen={room.people !== undefined || room.applianceBtuh !== undefined}
-    >
-      <Grid gap="sm">
-        <NumberField
-          label="People in this room"
-          help="Of the house’s total. Empty shares them by area."
-          isOptional
-          rule={quantityRules.people}
-          {...bindField(editor, 'people')}
-        />
-        <NumberField
-          label="Appliances in this room"
-          help="Of the house’s total. Empty shares it by area."
-          isOptional
-          rule={quantityRules.heatGain}
-          {...bindField(editor, 'applianceBtuh')}
-        />
-      </Grid>
+    <Disclosure subject="room" isInitiallyOpen={hasSpareHeight || hadOwnGains}>
+      {(isRoomByRoom || hadOwnGains) && (
+        <Grid gap="sm">
+          <NumberField
+            label="People in this room"
+            help="Of the house’s total."
+            placeholder="By area"
+            isOptional
+            rule={quantityRules.people}
+            {...bindField(editor, 'people')}
+          />
+          <NumberField
+            label="Appliances in this room"
+            help="Of the house’s total."
+            placeholder="By area"
+            isOptional
+            rule={quantityRules.heatGain}
+            {...bindField(editor, 'applianceBtuh')}
+          />
+        </Grid>
+      )}
       <DepthField
         part="floor"
         onConfirm={

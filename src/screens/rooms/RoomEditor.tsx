@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { bindField } from '../../components/fields/editor';
 import { TextField } from '../../components/fields/TextField';
 import { useIsTyping } from '../../components/keypad/useIsTyping';
@@ -80,7 +81,7 @@ export function RoomEditor({ room, initialSide }: RoomEditorProps): ReactElement
       ) : (
         <AreaRoomFields room={room} />
       )}
-      <RoomDetails room={room} />
+      <RoomDetails room={room} hasSpareHeight={hasTwoColumns && !isRoomByRoom && !room.layout} />
     </>
   );
   const surfaceList = (
@@ -90,7 +91,14 @@ export function RoomEditor({ room, initialSide }: RoomEditorProps): ReactElement
       onSelect={setSelection}
     />
   );
-  const nextRoomSection = isRoomByRoom && <NextRoomSection />;
+  const nextRoomSection = isRoomByRoom && (
+    <>
+      {hasTwoColumns && <Divider />}
+      <NextRoomSection />
+    </>
+  );
+  // Only the split view's diagram fills the left column.
+  const isLeftColumnFull = isSplit && isDrawnRoom(room);
 
   return (
     <WorkspacePage
@@ -100,12 +108,17 @@ export function RoomEditor({ room, initialSide }: RoomEditorProps): ReactElement
     >
       {hasTwoColumns ? (
         <ColumnPair
-          left={roomFields}
+          left={
+            <>
+              {roomFields}
+              {!isLeftColumnFull && nextRoomSection}
+            </>
+          }
           rightKey={sideTapCount}
           right={
             <>
               {surfaceList}
-              {nextRoomSection}
+              {isLeftColumnFull && nextRoomSection}
             </>
           }
         />

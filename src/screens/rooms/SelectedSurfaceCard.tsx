@@ -37,6 +37,7 @@ export function SelectedSurfaceCard({ room, surface }: SelectedSurfaceCardProps)
     <Card variant="selected" style={styles.card}>
       <SurfaceRow roomId={room.id} surface={surface} isEditLink onPress={openForm} />
       {isSide && <SideExposureControl {...{ room, side }} />}
+      {isBelowGrade(room, surface) && <GeneratedDepthField {...{ room, surface }} />}
       {takesOpenings ? (
         <OpeningChips key={surface.envelopeTypeId} {...{ path, surface }} />
       ) : (
@@ -45,7 +46,6 @@ export function SelectedSurfaceCard({ room, surface }: SelectedSurfaceCardProps)
         </Row>
       )}
       <OpeningRows {...{ path, surface }} />
-      {isBelowGrade(room, surface) && <GeneratedDepthField {...{ room, surface }} />}
       {isSide && <ExposedLengthField {...{ room, side }} />}
       {surface.isAssumed && !surface.layoutPart && <AssumedSurfaceNotice path={path} />}
     </Card>

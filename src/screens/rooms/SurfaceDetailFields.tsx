@@ -14,6 +14,7 @@ import { quantityRules } from '../../domain/quantityRules';
 import { adjacentSpaces, isCrawlspace, type Surface } from '../../domain/room';
 import { CrawlspaceWallField } from './CrawlspaceWallField';
 import { DepthField } from './DepthField';
+import { NeedsAnswerBadge } from './NeedsAnswerBadge';
 import { RadiantFloorField } from './RadiantFloorField';
 
 const adjacentSpaceChoices = createChoices(adjacentSpaces, adjacentSpaceLabels);
@@ -27,7 +28,13 @@ interface SurfaceDetailFieldsProps {
 export function SurfaceDetailFields({ editor, type }: SurfaceDetailFieldsProps): ReactElement {
   const surface = editor.value;
   const { asksForDepthBelowGrade, asksForExposedPerimeter } = getSurfaceDefaults(type);
-  const depthField = <DepthField part="wall" {...bindField(editor, 'depthBelowGradeFt')} />;
+  const depthField = (
+    <DepthField
+      part="wall"
+      isNeeded={asksForDepthBelowGrade}
+      {...bindField(editor, 'depthBelowGradeFt')}
+    />
+  );
   return (
     <Section title="Surroundings">
       <Card>
@@ -35,6 +42,7 @@ export function SurfaceDetailFields({ editor, type }: SurfaceDetailFieldsProps):
           <NumberField
             label="Exposed slab edge"
             help="The length of edge that faces outdoors or a garage. A slab loses its heat there."
+            badge={surface.exposedPerimeterFt === undefined && <NeedsAnswerBadge />}
             isOptional
             rule={quantityRules.perimeter}
             {...bindField(editor, 'exposedPerimeterFt')}

@@ -16,7 +16,8 @@ import { useLiveResult, useProject } from '../../store/OpenProjectContext';
 import { spacing } from '../../theme/metrics';
 import { describeLoads, LoadPair } from './LoadPair';
 import { surfaceIcons } from './roomIcons';
-import { describeSurface, getSurfaceName } from './surfaceText';
+import { describeSurface, getSurfaceName, joinNumbersToUnits } from './surfaceText';
+import { useHasStackedRows } from './useHasStackedRows';
 
 interface SurfaceRowProps {
   roomId: string;
@@ -33,6 +34,7 @@ export function SurfaceRow({
   onPress,
 }: SurfaceRowProps): ReactElement {
   const unitSystem = useUnitSystem();
+  const isStacked = useHasStackedRows();
   const result = useLiveResult();
   const type = useProject((project) => findRecord(project.envelopeTypes, surface.envelopeTypeId));
   const roomLoads = result.status === 'calculated' && findRecord(result.loads.rooms, roomId);
@@ -46,35 +48,57 @@ export function SurfaceRow({
     loads && describeLoads(loads, loads.unit),
   ];
   const action = isEditLink ? 'Edit' : 'Select';
+  const tile =
+    surface.orientation === 'horizontal' ? (
+      <IconTile icon={surfaceIcons[type?.category ?? 'floor']} />
+    ) : (
+      <IconTile text={surface.orientation} />
+    );
+  const badge = isAssumed && <Badge label="Assumed" tone="warning" />;
+  const figures = loads && <LoadPair loads={loads} />;
+  const text = (
+    <Column fills={!isStacked}>
+      <Row wraps style={styles.titleRow}>
+        <AppText variant="rowTitle" numberOfLines={3} style={styles.title}>
+          {type?.name}
+          {isEditLink && '\u00A0'}
+          {isEditLink && <Icon name="pencil" size={15} color="secondaryText" />}
+        </AppText>
+        {!isStacked && badge}
+      </Row>
+      <AppText variant="secondary">{joinNumbersToUnits(description)}</AppText>
+    </Column>
+  );
   return (
     <Touchable
       label={`${action} ${getSurfaceName(surface, type)}: ${details.filter(Boolean).join(', ')}`}
       onPress={onPress}
-      style={styles.row}
+      style={isStacked ? styles.stackedRow : styles.row}
     >
-      {surface.orientation === 'horizontal' ? (
-        <IconTile icon={surfaceIcons[type?.category ?? 'floor']} />
+      {isStacked ? (
+        <>
+          <Row gap="md">
+            {tile}
+            <Row style={styles.badgeCell}>{badge}</Row>
+            {figures}
+          </Row>
+          {text}
+        </>
       ) : (
-        <IconTile text={surface.orientation} />
+        <>
+          {tile}
+          {text}
+          {figures}
+        </>
       )}
-      <Column fills>
-        <Row wraps style={styles.titleRow}>
-          <AppText variant="rowTitle" numberOfLines={3} style={styles.title}>
-            {type?.name}
-            {isEditLink && ' '}
-            {isEditLink && <Icon name="pencil" size={15} color="secondaryText" />}
-          </AppText>
-          {isAssumed && <Badge label="Assumed" tone="warning" />}
-        </Row>
-        <AppText variant="secondary">{description}</AppText>
-      </Column>
-      {loads && <LoadPair loads={loads} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  stackedRow: { gap: spacing.xs, paddingVertical: spacing.md },
+  badgeCell: { flex: 1 },
   titleRow: { rowGap: 0 },
   title: { flexShrink: 1 },
 });

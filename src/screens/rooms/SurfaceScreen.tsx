@@ -18,7 +18,7 @@ import { EditorPage } from '../workspace/EditorPage';
 import { useRecordEditor } from '../workspace/useRecordEditor';
 import { AssumedSurfaceNotice } from './AssumedSurfaceNotice';
 import { GeneratedDetailFields } from './GeneratedDetailFields';
-import { GeneratedSizeCard } from './GeneratedSizeCard';
+import { GeneratedSizeTiles } from './GeneratedSizeTiles';
 import { OrientationFields } from './OrientationFields';
 import { SurfaceDetailFields } from './SurfaceDetailFields';
 import { SurfaceOpenings } from './SurfaceOpenings';
@@ -48,6 +48,8 @@ export function SurfaceScreen({
   });
   const { envelopeTypeId, layoutPart } = editor.value;
   const type = findRecord(types, envelopeTypeId);
+  const generated = layoutPart && stored;
+  const takesOpenings = type?.category !== 'floor' || Boolean(stored?.openings.length);
 
   function changeType(nextType: EnvelopeType): void {
     if (layoutPart) {
@@ -66,7 +68,7 @@ export function SurfaceScreen({
       editor={editor}
       onDelete={() => setIsDeleting(true)}
     >
-      {stored?.isAssumed && !layoutPart && <AssumedSurfaceNotice path={path} />}
+      {stored?.isAssumed && !generated && <AssumedSurfaceNotice path={path} />}
       <Card>
         <SurfaceTypeField
           value={envelopeTypeId}
@@ -74,26 +76,25 @@ export function SurfaceScreen({
           error={editor.errors?.envelopeTypeId}
           onChange={changeType}
         />
+        {generated && <GeneratedSizeTiles surface={generated} />}
       </Card>
-      <Section title="Size and direction">
-        {stored && layoutPart ? (
-          <GeneratedSizeCard surface={stored} />
-        ) : (
+      {room && !generated && (
+        <Section title="Size and direction">
           <Card>
             <Grid minItemWidth={MIN_COLUMN_WIDTH} gap="xl">
-              <Column gap="md">{room && <SurfaceSizeFields {...{ editor, room, type }} />}</Column>
+              <Column gap="md">
+                <SurfaceSizeFields {...{ editor, room, type }} />
+              </Column>
               <Column gap="sm">
                 <OrientationFields editor={editor} />
               </Column>
             </Grid>
           </Card>
-        )}
-      </Section>
-      {type && !layoutPart && <SurfaceDetailFields key={type.id} {...{ editor, type }} />}
-      {room && stored && layoutPart && (
-        <GeneratedDetailFields {...{ editor, room }} surface={stored} />
+        </Section>
       )}
-      {stored && <SurfaceOpenings path={path} surface={stored} />}
+      {type && !generated && <SurfaceDetailFields key={type.id} {...{ editor, type }} />}
+      {stored && takesOpenings && <SurfaceOpenings path={path} surface={stored} />}
+      {room && generated && <GeneratedDetailFields {...{ editor, room }} surface={generated} />}
       {isDeleting && stored && (
         <ConfirmDialog
           title="Delete this surface?"

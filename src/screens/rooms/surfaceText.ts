@@ -39,6 +39,11 @@ export function describeSurface(surface: Surface, unitSystem: UnitSystem): strin
   return parts.join(' · ');
 }
 
+/** Replaces the space after each number with a no-break space. */
+export function joinNumbersToUnits(text: string): string {
+  return text.replace(/([\d′]) (?=\d|m|ft)/g, '$1\u00A0');
+}
+
 /** "3′ × 5′", or "15 ft²" for an opening entered by area. */
 export function describeOpeningSize(
   opening: Pick<Opening, 'areaFt2' | 'widthFt' | 'heightFt'>,

@@ -38,7 +38,7 @@ export function DuctAreaFields({ editor }: { editor: Editor<Ducts> }): ReactElem
       <Grid>
         <NumberField
           label="Supply duct area"
-          help="Measured surface in that space."
+          help="Measured, in that space."
           placeholder="Typical"
           isOptional
           rule={quantityRules.areaOrZero}

@@ -34,8 +34,8 @@ export function VentilationFields(): ReactElement {
         label="Ventilation airflow"
         help={
           rooms.length > 0
-            ? 'Outside air that a fan brings in. The suggestion is the ASHRAE 62.2 rate.'
-            : 'Outside air that a fan brings in. Add rooms to get a suggested rate.'
+            ? 'Outside air from a fan. Suggested follows ASHRAE 62.2.'
+            : 'Outside air from a fan. Add rooms for a suggested rate.'
         }
         rule={quantityRules.airflow}
         presets={rooms.length > 0 ? presets : []}

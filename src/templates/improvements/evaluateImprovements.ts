@@ -18,7 +18,7 @@ export interface OfferedImprovement extends Pick<ImprovementOffer, 'targetLabel'
   loads: LoadResult;
 }
 
-export interface UnavailableImprovement {
+interface UnavailableImprovement {
   kind: ImprovementKind;
   reason: string;
 }

@@ -30,6 +30,14 @@ it('offers a new trade size for the next tap', async () => {
   expect(screen.getByLabelText('Add 2′ 8″ × 4′ 6″ window')).toBeTruthy();
 });
 
+it('says by how much a typed opening exceeds its wall', async () => {
+  await renderRoom(createDrawnHouseWithWindow());
+  await pressControl(/^South side/);
+  await pressControl('Other opening');
+  await enterText('Area of one', '140');
+  expect(screen.getByText('11 ft² over')).toBeTruthy();
+});
+
 it('refuses a tapped size that does not fit', async () => {
   await renderRoom(createDrawnHouse({ widthFt: 1 }));
   await pressControl(/^East side/);

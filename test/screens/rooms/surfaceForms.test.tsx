@@ -125,6 +125,14 @@ describe('a stored surface', () => {
     expect((await loadSurface())?.adjacentSpace).toBe('garage');
   });
 
+  it('asks for its depth when it becomes a basement wall', async () => {
+    await renderSelectedSurface(wall);
+    await pressControl(/^Edit North wall/);
+    await pressControl(/^Type: /);
+    await pressControl(/^Cellar wall/);
+    expect(screen.getByText('Needs an answer')).toBeTruthy();
+  });
+
   it('is assumed until it is confirmed', async () => {
     await renderSelectedSurface({ ...wall, isAssumed: true });
     expect(screen.getByText('Assumed')).toBeTruthy();

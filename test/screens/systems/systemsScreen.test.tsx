@@ -23,6 +23,13 @@ async function openSystems(changes: Partial<Project> = {}) {
   return () => loadStoredProject(services, house.id);
 }
 
+it('marks a card until its input is answered', async () => {
+  await openSystems({ ducts: undefined });
+  expect(screen.getByText('Needs an answer')).toBeTruthy();
+  await pressControl('None or inside');
+  expect(screen.queryByText('Needs an answer')).toBeNull();
+});
+
 describe('air leakage', () => {
   it('shows the airflow that an air change rate comes to', async () => {
     await openSystems();
