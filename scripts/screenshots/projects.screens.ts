@@ -117,6 +117,7 @@ test('an open project', async ({ page }) => {
   await scrollToText(page, 'More detail');
   await captureScreen(page, 'projects-local-conditions');
   await pressControl(page, /^City: /);
+  await captureScreen(page, 'projects-city-recent');
   await enterText(page, 'Search cities', 'denver');
   await pressControl(page, /^Denver, CO, Denver International/);
   await captureScreen(page, 'projects-change-city');

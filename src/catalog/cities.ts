@@ -94,6 +94,20 @@ export function listCities(): City[] {
   return loadCitiesAsset().cities.map((_row, cityIndex) => getCityByIndex(cityIndex));
 }
 
+/** Returns the first station of each of the `limit` largest cities in a country. */
+export function listLargestCities(countryCode: string, limit: number): City[] {
+  const { cities, regions } = loadCitiesAsset();
+  const cityIndexesByName = new Map<string, number>();
+  for (const [cityIndex, [, name, , regionIndex]] of cities.entries()) {
+    if (cityIndexesByName.size === limit) break;
+    const [, , regionCountryCode] = getRow(regions, regionIndex);
+    if (regionCountryCode === countryCode && !cityIndexesByName.has(name)) {
+      cityIndexesByName.set(name, cityIndex);
+    }
+  }
+  return [...cityIndexesByName.values()].map(getCityByIndex);
+}
+
 /** "Columbus, OH" in the US and Canada; "Oslo, Norway" elsewhere. */
 export function formatCityName(city: City): string {
   const isNamedByRegion = countryCodesNamedByRegion.includes(city.countryCode);

@@ -4,7 +4,6 @@ import { findCity, formatCityName, type City } from '../../catalog/cities';
 import { Column } from '../../components/Column';
 import type { Editor } from '../../components/fields/editor';
 import { PickerField } from '../../components/fields/PickerField';
-import { Sheet } from '../../components/Sheet';
 import type { Project } from '../../domain/project';
 import { useUnitSystem } from '../../store/AppContext';
 import {
@@ -13,7 +12,7 @@ import {
   type LocalConditionsAction,
 } from '../../templates/changeCity';
 import { ChangeCityDialog } from './ChangeCityDialog';
-import { CitySearch } from './CitySearch';
+import { CitySheet } from './CitySheet';
 import { formatStation } from './cityText';
 import { CityWeather } from './CityWeather';
 
@@ -46,11 +45,13 @@ export function CityField({ editor }: { editor: Editor<Project> }): ReactElement
         error={editor.errors?.cityId}
         onPress={() => setIsPicking(true)}
       />
-      {city && <CityWeather city={city} />}
+      {city && <CityWeather city={city} localConditions={localConditions} />}
       {isPicking && (
-        <Sheet title="Pick a city" fillsHeight onDismiss={() => setIsPicking(false)}>
-          <CitySearch selectedCityId={cityId} onSelect={selectCity} />
-        </Sheet>
+        <CitySheet
+          selectedCityId={cityId}
+          onSelect={selectCity}
+          onDismiss={() => setIsPicking(false)}
+        />
       )}
       {pendingCity && (
         <ChangeCityDialog

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCityName, type City } from '../../catalog/cities';
-import type { CityMatch } from '../../catalog/citySearch';
+import type { CitySuggestion } from '../../catalog/citySuggestions';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Column } from '../../components/Column';
@@ -15,14 +15,14 @@ import { CityWeather } from './CityWeather';
 import { formatStation, listWeatherFigures } from './cityText';
 
 interface CityRowProps {
-  match: CityMatch;
+  match: CitySuggestion;
   isSelected: boolean;
   onSelect: (city: City) => void;
 }
 
 export function CityRow({ match, isSelected, onSelect }: CityRowProps): ReactElement {
   const unitSystem = useUnitSystem();
-  const { city, nearbyCityName } = match;
+  const { city, nearbyCityName, isRecent } = match;
   const name = formatCityName(city);
   const station = formatStation(city, unitSystem);
   const nearbyNote = nearbyCityName && `Near ${nearbyCityName}`;
@@ -41,6 +41,7 @@ export function CityRow({ match, isSelected, onSelect }: CityRowProps): ReactEle
             {name}
           </AppText>
           {nearbyNote ? <Badge label={nearbyNote} tone="info" /> : null}
+          {isRecent && <Badge label="Recent" />}
         </Row>
         <AppText variant="secondary">{station}</AppText>
         <CityWeather city={city} />

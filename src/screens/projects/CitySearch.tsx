@@ -2,23 +2,33 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import type { City } from '../../catalog/cities';
-import { searchCities, type CityMatch } from '../../catalog/citySearch';
+import { searchCities } from '../../catalog/citySearch';
+import type { CitySuggestion } from '../../catalog/citySuggestions';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/fields/SearchField';
 import { CityRow } from './CityRow';
 
 interface CitySearchProps {
+  /** Listed while the search is blank. */
+  suggestions: readonly CitySuggestion[];
   selectedCityId: string | undefined;
   onSelect: (city: City) => void;
 }
 
 /** The body of the city picker. */
-export function CitySearch({ selectedCityId, onSelect }: CitySearchProps): ReactElement {
+export function CitySearch({
+  suggestions,
+  selectedCityId,
+  onSelect,
+}: CitySearchProps): ReactElement {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => searchCities(deferredQuery), [deferredQuery]);
-  const listRef = useRef<FlashListRef<CityMatch>>(null);
+  const matches = useMemo(
+    () => (deferredQuery.trim() === '' ? suggestions : searchCities(deferredQuery)),
+    [deferredQuery, suggestions],
+  );
+  const listRef = useRef<FlashListRef<CitySuggestion>>(null);
 
   function changeQuery(text: string): void {
     setQuery(text);

@@ -4,14 +4,20 @@ import { StyleSheet } from 'react-native';
 import type { City } from '../../catalog/cities';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
+import type { LocalConditions } from '../../domain/project';
 import { useUnitSystem } from '../../store/AppContext';
 import { listWeatherFigures } from './cityText';
 
+interface CityWeatherProps {
+  city: City;
+  localConditions?: LocalConditions;
+}
+
 /** A station's design temperatures and daily range, in one line. */
-export function CityWeather({ city }: { city: City }): ReactElement {
+export function CityWeather({ city, localConditions }: CityWeatherProps): ReactElement {
   return (
     <Row wraps gap="md" style={styles.line}>
-      {listWeatherFigures(city, useUnitSystem()).map(({ label, text, color }) => (
+      {listWeatherFigures(city, useUnitSystem(), localConditions).map(({ label, text, color }) => (
         <AppText key={label} variant="secondary">
           {label}{' '}
           <AppText variant="label" weight="bold" color={color}>

@@ -1,4 +1,5 @@
 import type { City } from '../../catalog/cities';
+import type { LocalConditions } from '../../domain/project';
 import type { ColorRole } from '../../theme/colors';
 import { formatQuantity } from '../../units/formatQuantity';
 import type { UnitSystem } from '../../units/quantityKinds';
@@ -14,13 +15,20 @@ interface WeatherFigure {
   color: ColorRole;
 }
 
-export function listWeatherFigures(city: City, unitSystem: UnitSystem): WeatherFigure[] {
-  const winter = formatQuantity(city.heatDesignF, 'temperature', unitSystem);
-  const summer = formatQuantity(city.coolDesignF, 'temperature', unitSystem);
-  const range = formatQuantity(city.dailyRangeF, 'temperatureDifference', unitSystem);
-  return [
-    { label: 'Winter', text: winter, color: 'heatingText' },
-    { label: 'Summer', text: summer, color: 'coolingText' },
-    { label: 'Daily range', text: range, color: 'text' },
-  ];
+const weatherFigures = [
+  { key: 'heatDesignF', label: 'Winter', kind: 'temperature', color: 'heatingText' },
+  { key: 'coolDesignF', label: 'Summer', kind: 'temperature', color: 'coolingText' },
+  { key: 'dailyRangeF', label: 'Daily range', kind: 'temperatureDifference', color: 'text' },
+] as const;
+
+/** A value in `localConditions` replaces that of `city`, and says so. */
+export function listWeatherFigures(
+  city: City,
+  unitSystem: UnitSystem,
+  localConditions: LocalConditions = {},
+): WeatherFigure[] {
+  return weatherFigures.map(({ key, label, kind, color }) => {
+    const text = formatQuantity(localConditions[key] ?? city[key], kind, unitSystem);
+    return { label, color, text: localConditions[key] === undefined ? text : `${text} (yours)` };
+  });
 }

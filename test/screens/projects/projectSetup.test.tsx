@@ -162,6 +162,13 @@ describe('a new project', () => {
 });
 
 describe('the city picker', () => {
+  it('offers the city of an earlier project without a search', async () => {
+    await renderApp({ projects: [house] });
+    await pressControl('New project');
+    await pressControl(/^City: /);
+    expect(screen.getByLabelText(/^Columbus, OH, Columbus-Glenn/)).toHaveTextContent(/Recent/);
+  });
+
   it.each([
     ['dublin oh', /^Near Dublin$/],
     ['qqq', /^No matching city$/],
@@ -183,6 +190,11 @@ describe('the reopened setup', () => {
       localConditions: { heatDesignF: -5 },
       includeAltitude: true,
     });
+  });
+
+  it('shows an entered design temperature under the city', async () => {
+    await openSetup({ ...house, localConditions: { heatDesignF: 5 } });
+    expect(screen.getByText('Winter 5°F (yours)')).toBeOnTheScreen();
   });
 
   it('keeps the stored name when its field is emptied', async () => {
