@@ -92,6 +92,8 @@ test('editor', async ({ page }) => {
   await captureScreen(page, 'equipment-linked');
   await pressControl(page, 'Add equipment');
   await captureScreen(page, 'equipment-editor-new');
+  await pressControl(page, 'Save');
+  await captureScreen(page, 'equipment-editor-type');
   await pressControl(page, 'Heat pump');
   await pressControl(page, 'Scan barcode');
   await getInput(page, 'Simulated barcode').fill('21153KL42F');

@@ -15,7 +15,7 @@ export function ReportsSection(): ReactElement {
         <ListRow
           icon="domain"
           title="Company profile"
-          subtitle={company.name || 'Add your name, contact lines and logo'}
+          subtitle={company.name || 'Add your name and logo'}
           onPress={() => navigation.navigate('Company')}
         />
       </RowGroup>

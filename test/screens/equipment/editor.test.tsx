@@ -71,6 +71,16 @@ describe('saving', () => {
     expect(await readStoredUnits(services)).toEqual([]);
   });
 
+  it('asks for a missing type on Save', async () => {
+    const services = await renderEquipmentTab();
+    await pressControl('Add');
+    await pressControl('Save');
+    expect(screen.getByText('What type of unit is it?')).toBeOnTheScreen();
+    await pressControl('Boiler');
+    await pressControl('Save');
+    expect(await readStoredUnits(services)).toMatchObject([{ type: 'boiler' }]);
+  });
+
   it('stores an install date from the calendar', async () => {
     const services = await renderNewUnit();
     await pickDate(services, 'Pick the install date', '2019-03-01');

@@ -40,7 +40,7 @@ export function NoMatchState({ filter, scannedCode, onClear }: NoMatchStateProps
       <EmptyState
         drawing="equipment"
         title="No service due"
-        message={`Nothing is overdue or due in the next ${DUE_SOON_DAY_COUNT} days.`}
+        message={`Nothing is overdue or due within ${DUE_SOON_DAY_COUNT} days.`}
       >
         {clearButton}
       </EmptyState>
