@@ -8,7 +8,11 @@ import { useLayout } from '../theme/useLayout';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { Grid } from './Grid';
+import { useIsShortWhileTyping } from './keypad/useIsShortWhileTyping';
 import { Notice } from './Notice';
+
+/** In less height the focused field needs the footer's space. */
+const MIN_HEIGHT_WHILE_TYPING = 400;
 
 interface PageFooterProps extends PropsWithChildren {
   /** Why the form was not saved. */
@@ -18,10 +22,12 @@ interface PageFooterProps extends PropsWithChildren {
 }
 
 /** The buttons under a page, in equal widths and clear of the home bar. */
-export function PageFooter({ error, note, children }: PageFooterProps): ReactElement {
+export function PageFooter({ error, note, children }: PageFooterProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout();
+  if (useIsShortWhileTyping(MIN_HEIGHT_WHILE_TYPING)) return null;
+
   const paddingBottom = Math.max(insets.bottom, spacing.md);
   return (
     <View style={styles.bar}>

@@ -1,6 +1,7 @@
 import { createContext, use, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { darkColors, lightColors, type Colors } from './colors';
 import { createPaperTheme } from './libraryThemes';
@@ -32,7 +33,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
     () => ({ colors, isDark, fontScale, isLargeText: fontScale >= LARGE_FONT_SCALE }),
     [colors, isDark, fontScale],
   );
-  const layout = useMemo(() => createLayout(width), [width]);
+  const insets = useSafeAreaInsets();
+  const safeWidth = width - insets.left - insets.right;
+  const layout = useMemo(() => createLayout(safeWidth), [safeWidth]);
   const paperTheme = useMemo(() => createPaperTheme(colors, isDark), [colors, isDark]);
   return (
     <ThemeContext value={theme}>

@@ -5,6 +5,7 @@ import { breakpoints, spacing } from './metrics';
 const TABLET_GUTTER = 20;
 
 interface Layout {
+  /** The window's width inside the safe area. */
   width: number;
   isTablet: boolean;
   /** Whether the workspace has its sidebar and Equipment shows list and detail together. */

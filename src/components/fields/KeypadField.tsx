@@ -5,10 +5,17 @@ import type { QuantityKind } from '../../units/quantityKinds';
 import { Chip } from '../Chip';
 import { applyKey, type Selection } from '../keypad/applyKey';
 import { useKeypadStore } from '../keypad/keypadStore';
+import { useHiddenSystemKeyboard } from '../keypad/useHiddenSystemKeyboard';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
 import { useFieldRegistration } from './FieldGroup';
 import { InputBox } from './InputBox';
 import type { TypedText } from './useTypedText';
+
+/**
+ * Android reports back each caret that a key sets, and the report can arrive after the next key.
+ * A selection event this soon after a key is such a report, and would transpose digits.
+ */
+const SELECTION_ECHO_WINDOW_MS = 500;
 
 export interface KeypadFieldProps extends FieldLabelProps {
   /** Selects the keys beside the digits. */
@@ -48,11 +55,13 @@ export function KeypadField({
   const frameRef = useRef<View>(null);
   const selection = useRef<Selection>({ start: 0, end: 0 });
   const selectionFrame = useRef(0);
+  const lastKeyTimeMs = useRef(0);
   const [requestedSelection, setRequestedSelection] = useState<Selection>();
   const [isFocused, setIsFocused] = useState(false);
   const { focusNext, reportFocus } = useFieldRegistration(inputRef, typed.isInvalid || !!error);
   const message = typed.isInvalid ? typed.message : error;
 
+  useHiddenSystemKeyboard(isFocused);
   useEffect(() => {
     if (!isFocused) return;
     keypadStore.getState().attach({
@@ -63,6 +72,7 @@ export function KeypadField({
       pressNext: focusNext,
       pressKey: (key) => {
         cancelAnimationFrame(selectionFrame.current);
+        lastKeyTimeMs.current = Date.now();
         const { text, caret } = applyKey(typed.text, selection.current, key);
         selection.current = { start: caret, end: caret };
         setRequestedSelection(selection.current);
@@ -122,10 +132,12 @@ export function KeypadField({
           onSubmitEditing={focusNext}
           onChangeText={(text) => {
             cancelAnimationFrame(selectionFrame.current);
+            lastKeyTimeMs.current = 0;
             setRequestedSelection(undefined);
             typed.changeText(text);
           }}
           onSelectionChange={(event) => {
+            if (Date.now() - lastKeyTimeMs.current < SELECTION_ECHO_WINDOW_MS) return;
             selection.current = event.nativeEvent.selection;
             setRequestedSelection(undefined);
           }}

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Icon, type IconName } from '../../components/Icon';
+import { useIsShortWhileTyping } from '../../components/keypad/useIsShortWhileTyping';
 import { Row } from '../../components/Row';
 import { getDisplayTotals } from '../../reports/displayTotals';
 import { useUnitSystem } from '../../store/AppContext';
@@ -34,6 +35,8 @@ const columns: TotalColumn[] = [
   { label: 'Total cooling', shortLabel: 'Cooling', icon: 'gauge', color: 'onPanel' },
 ];
 
+/** In less height the focused field needs the panel's space. */
+const MIN_HEIGHT_WHILE_TYPING = 480;
 const NO_VALUE = '–';
 /** The most characters that fit a quarter of a small phone at full size. */
 const MAX_LARGE_NUMBER_LENGTH = 6;
@@ -49,12 +52,14 @@ function formatNumbers(result: LiveResult, unitSystem: UnitSystem): string[] {
 }
 
 /** The live totals, in view on every workspace screen. */
-export function TotalsPanel({ onPressDraft }: { onPressDraft: () => void }): ReactElement {
+export function TotalsPanel({ onPressDraft }: { onPressDraft: () => void }): ReactElement | null {
   const styles = useStyles();
   // Unlike `useLiveResult`, this is not deferred, so new totals paint first.
   const result = useStoreWhileFocused(useOpenProjectStore(), (state) => state.result);
   const unitSystem = useUnitSystem();
   const { isTablet, isSplit, gutter } = useLayout();
+  if (useIsShortWhileTyping(MIN_HEIGHT_WHILE_TYPING)) return null;
+
   const numbers = formatNumbers(result, unitSystem);
   const hasLongNumber = numbers.some((number) => number.length > MAX_LARGE_NUMBER_LENGTH);
   return (

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { Project } from '../../../src/domain/project';
 import type { UnitSystem } from '../../../src/units/quantityKinds';
@@ -14,6 +15,7 @@ import {
   openSection,
   pressControl,
   renderApp,
+  resizeWindow,
 } from '../../support/renderApp';
 import { renderRoom } from '../../support/renderRoom';
 
@@ -79,6 +81,11 @@ describe('the keypad', () => {
     return loadProject;
   }
 
+  async function reportCaret(index: number) {
+    const nativeEvent = { selection: { start: index, end: index } };
+    await act(async () => fireEvent(getInput('Length'), 'selectionChange', { nativeEvent }));
+  }
+
   it('replaces the value with feet and inches', async () => {
     const loadProject = await focusLength();
     await pressKeys('1', '3', 'Feet', '6', 'Inches');
@@ -100,10 +107,31 @@ describe('the keypad', () => {
   it('inserts at the caret that the user placed', async () => {
     await focusLength();
     await pressKeys('5');
-    const nativeEvent = { selection: { start: 0, end: 0 } };
-    await act(async () => fireEvent(getInput('Length'), 'selectionChange', { nativeEvent }));
+    await advanceTime(1000);
+    await reportCaret(0);
     await pressKeys('2');
     expect(getInput('Length')).toHaveDisplayValue('25');
+  });
+
+  it('keeps the order of fast keys when the caret of the first is reported late', async () => {
+    await focusLength();
+    await pressKeys('1', '2');
+    await reportCaret(1);
+    await pressKeys('3');
+    expect(getInput('Length')).toHaveDisplayValue('123');
+  });
+
+  it('hides the system keyboard on Android, and leaves iOS to replace it', async () => {
+    const dismiss = jest.mocked(KeyboardController.dismiss).mockClear();
+    await focusLength();
+    expect(dismiss.mock.calls).toEqual(Platform.OS === 'android' ? [[{ keepFocus: true }]] : []);
+  });
+
+  it('takes the space of the totals on a phone in landscape', async () => {
+    await focusLength();
+    expect(screen.getByLabelText(/^Heating load/)).toBeTruthy();
+    await resizeWindow('phoneLandscape');
+    expect(screen.queryByLabelText(/^Heating load/)).toBeNull();
   });
 
   it('closes when its field loses focus', async () => {
