@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { Icon, type IconName } from './Icon';
@@ -35,10 +36,11 @@ export function ListRow({
   isSelected,
   onPress,
 }: ListRowProps): ReactElement {
+  const { isLargeText } = useTheme();
   const isChoice = isSelected !== undefined;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} />)}
       <Column fills>
         <Row wraps style={styles.titleRow}>
           <AppText

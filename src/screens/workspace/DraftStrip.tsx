@@ -13,6 +13,9 @@ import type { UnitSystem } from '../../units/quantityKinds';
 
 const STRIP_HEIGHT = 32;
 
+const draftBadge = { label: 'Draft', tone: 'warning' } as const;
+const errorBadge = { label: 'Error', tone: 'danger' } as const;
+
 const statusTexts = {
   missingCity: 'Pick a city',
   noRooms: 'Add a room to see loads',
@@ -37,14 +40,15 @@ export function DraftStrip({ result, onPress }: DraftStripProps): ReactElement |
   const styles = useStyles();
   const text = describeWhatIsMissing(result, useUnitSystem());
   if (text === undefined) return null;
+  const badge = result.status === 'failed' ? errorBadge : draftBadge;
   return (
     <Touchable
-      label={`Draft: ${text}`}
+      label={`${badge.label}: ${text}`}
       onPress={onPress}
       hitSlop={{ top: TOUCH_TARGET_SIZE - STRIP_HEIGHT }}
       style={styles.strip}
     >
-      <Badge label="Draft" tone="warning" />
+      <Badge {...badge} />
       <AppText variant="label" color="onPanel" numberOfLines={1} maxScale={1.2} style={styles.text}>
         {text}
       </AppText>
