@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
-import { useHasStackedRows } from '../rooms/useHasStackedRows';
+import { useTheme } from '../../theme/ThemeProvider';
 
 interface ThermalFigureRowProps extends PropsWithChildren {
   /** The lines of `formatThermalFigures`. */
@@ -13,7 +13,8 @@ interface ThermalFigureRowProps extends PropsWithChildren {
 
 /** The children with the figures beside them, or under them at a large text size. */
 export function ThermalFigureRow({ figures, children }: ThermalFigureRowProps): ReactElement {
-  if (useHasStackedRows()) {
+  const { isLargeText } = useTheme();
+  if (isLargeText) {
     return (
       <Column fills>
         {children}

@@ -23,7 +23,7 @@ export function OverlapDialog({
   return (
     <ConfirmDialog
       title="Replace the surface there?"
-      message={`Keeping both counts both. Replacing keeps its openings${changes.length > 0 ? ' and changes:' : '.'}`}
+      message={`Keeping both counts both. Replacing keeps its openings${changes.length > 0 ? ', but changes this:' : '.'}`}
       actions={[
         { label: 'Keep both', onPress: onKeepBoth },
         { label: 'Replace it', onPress: onReplace },

@@ -14,10 +14,10 @@ import { getSurfaceLoads } from '../../reports/surfaceLoads';
 import { useUnitSystem } from '../../store/AppContext';
 import { useLiveResult, useProject } from '../../store/OpenProjectContext';
 import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { describeLoads, LoadPair } from './LoadPair';
 import { surfaceIcons } from './roomIcons';
 import { describeSurface, getSurfaceName, joinNumbersToUnits } from './surfaceText';
-import { useHasStackedRows } from './useHasStackedRows';
 
 interface SurfaceRowProps {
   roomId: string;
@@ -34,7 +34,7 @@ export function SurfaceRow({
   onPress,
 }: SurfaceRowProps): ReactElement {
   const unitSystem = useUnitSystem();
-  const isStacked = useHasStackedRows();
+  const isStacked = useTheme().isLargeText;
   const result = useLiveResult();
   const type = useProject((project) => findRecord(project.envelopeTypes, surface.envelopeTypeId));
   const roomLoads = result.status === 'calculated' && findRecord(result.loads.rooms, roomId);
