@@ -42,6 +42,7 @@ const kindsKeepingTenths: readonly QuantityKind[] = [
   'area',
   'temperature',
   'temperatureDifference',
+  'humidityDifference',
   'rValue',
   'percent',
 ];
@@ -53,9 +54,10 @@ export function getDecimalCount(kind: QuantityKind, unitSystem: UnitSystem): num
 /** Formats with comma groups, exactly `decimalCount` decimals and a true minus sign. */
 export function formatNumber(value: number, decimalCount: number): string {
   const rounded = roundToDecimals(value, decimalCount);
-  const [whole = '', decimals] = Math.abs(rounded).toFixed(decimalCount).split('.');
-  const groupedWhole = whole.replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${rounded < 0 ? MINUS_SIGN : ''}${groupedWhole}${decimals ? `.${decimals}` : ''}`;
+  const magnitude = Math.abs(rounded);
+  const digits = magnitude.toFixed(decimalCount);
+  const groupedDigits = magnitude < 1000 ? digits : digits.replace(/\d+/, groupThousands);
+  return rounded < 0 ? MINUS_SIGN + groupedDigits : groupedDigits;
 }
 
 /** Like `formatNumber`, without trailing zeros. */
@@ -150,6 +152,10 @@ export function describeReading(
 /** Formats an R-value number as `R-8` or `RSI 1.41`. */
 export function addResistancePrefix(number: string, unitSystem: UnitSystem): string {
   return unitSystem === 'IP' ? `R-${number}` : `RSI ${number}`;
+}
+
+function groupThousands(wholeDigits: string): string {
+  return wholeDigits.replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 function isPointGrouped(text: string, kind: QuantityKind): boolean {

@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 
-import { roundPreservingSum } from './rounding';
+import { roundPreservingSum, roundToDecimals } from './rounding';
+
+test.each([
+  [1.005, 2, 1.01],
+  [-1.005, 2, -1.01],
+  [1.004_999_999, 2, 1],
+  [0.285, 2, 0.29],
+  [1_234_567.005, 2, 1_234_567.01],
+])('roundToDecimals rounds %d at %i decimals to %d', (value, decimalCount, expected) => {
+  expect(roundToDecimals(value, decimalCount)).toBe(expected);
+});
 
 describe('roundPreservingSum', () => {
   const valuesArbitrary = fc.array(fc.integer({ min: -1e7, max: 1e7 }).map((value) => value / 64));

@@ -1,3 +1,6 @@
+/** The most by which `removeFloatError` changes a value, as a fraction of that value. */
+const MAX_RELATIVE_FLOAT_ERROR = 1e-13;
+
 /** Rounds off binary floating-point error, so that 69.80000000000001 becomes 69.8 and -0 becomes 0. */
 export function removeFloatError(value: number): number {
   return Number(value.toPrecision(14));
@@ -6,7 +9,10 @@ export function removeFloatError(value: number): number {
 /** Rounds to `decimalCount` decimals with halves away from zero, as `formatNumber` displays it. */
 export function roundToDecimals(value: number, decimalCount: number): number {
   const scale = 10 ** decimalCount;
-  const magnitude = Math.round(removeFloatError(Math.abs(value) * scale)) / scale;
+  const scaled = Math.abs(value) * scale;
+  // `removeFloatError` is slow, and can change the result only next to a half.
+  const isNearHalf = Math.abs((scaled % 1) - 0.5) <= scaled * MAX_RELATIVE_FLOAT_ERROR;
+  const magnitude = Math.round(isNearHalf ? removeFloatError(scaled) : scaled) / scale;
   return value < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
 
