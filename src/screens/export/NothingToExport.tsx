@@ -13,7 +13,7 @@ const missingPartTexts = {
   },
   noRooms: {
     title: 'Add a room first',
-    message: 'There are no loads to report until the house has a room.',
+    message: 'A house without rooms has no loads to report.',
   },
 };
 

@@ -37,8 +37,8 @@ export function ReportOptionFields({
           onPress={() => onChange({ ...options, format: 'pdf' })}
         />
         <FormatOption
-          title="HTML report and spreadsheet"
-          subtitle="For work at a desk, with the Rooms table as CSV"
+          title="HTML report and CSV"
+          subtitle="For work at a desk, with a spreadsheet of the rooms"
           icon="file-table-outline"
           isSelected={options.format === 'html'}
           onPress={() => onChange({ ...options, format: 'html' })}

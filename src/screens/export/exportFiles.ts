@@ -37,7 +37,7 @@ export async function printExportFile(
   return { uri: fileStore.getUri('exports', name), mimeType: mimeTypes.pdf };
 }
 
-/** Call it before each export. A failure is reported and never rejects, so the export proceeds. */
+/** Call it at launch and with each export. It reports a failure and never rejects. */
 export async function deleteExpiredExports({
   fileStore,
   errorReporter,

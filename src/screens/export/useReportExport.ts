@@ -4,7 +4,12 @@ import { useProjectActions } from '../../store/OpenProjectContext';
 import { createReportFiles, createSingleReportFile, type ReportOptions } from './createReportFiles';
 import { deleteExpiredExports } from './exportFiles';
 import { loadDocumentContext } from './loadDocumentContext';
-import { useFileDelivery, type FileDelivery } from './useFileDelivery';
+import {
+  useFileDelivery,
+  type Delivery,
+  type Destination,
+  type FileDelivery,
+} from './useFileDelivery';
 
 /** Exports the open project as it is at the moment of the press. */
 export function useReportExport(options: ReportOptions): FileDelivery {
@@ -13,12 +18,11 @@ export function useReportExport(options: ReportOptions): FileDelivery {
   const unitSystem = useUnitSystem();
   const { calculateNow } = useProjectActions();
 
-  return useFileDelivery(async (destination) => {
+  async function createDelivery(destination: Destination): Promise<Delivery> {
     const result = calculateNow();
     if (result.status !== 'calculated') {
       throw new RangeError(`result.status must be "calculated", received "${result.status}"`);
     }
-    await deleteExpiredExports(services);
     const context = await loadDocumentContext(services, company);
     const request = { ...options, result, unitSystem, context };
     const title = formatReportTitle(result);
@@ -30,5 +34,7 @@ export function useReportExport(options: ReportOptions): FileDelivery {
     const body = formatMailBody(result, unitSystem, company);
     const attachmentUris = files.map((file) => file.uri);
     return { destination, message: { subject: title, body, attachmentUris } };
-  });
+  }
+
+  return useFileDelivery(createDelivery, () => void deleteExpiredExports(services));
 }
