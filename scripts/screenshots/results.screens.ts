@@ -25,10 +25,25 @@ async function captureTab(page: Page, tab: string, name: string) {
   await captureScreen(page, name);
 }
 
+/** No valid project fails to calculate, so this adds a `throw` to the bundle that the page loads. */
+async function makeCalculationFail(page: Page) {
+  await page.route(/main\.bundle/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(
+      /function calculateLoads\(\w+\) \{/,
+      "$& throw new Error('Injected calculation failure');",
+    );
+    await route.fulfill({ response, body });
+  });
+}
+
 test('results of a complete house', async ({ page }) => {
   await openResults(page, { ...createHouse(), people: 7, localConditions: { dailyRangeF: 22 } });
   await captureScreen(page, 'results-summary');
   await scrollToText(page, 'In this calculation');
+  await captureScreen(page, 'results-summary-answers');
+  await pressControl(page, /^More detail/);
+  await scrollToText(page, 'Design conditions');
   await captureScreen(page, 'results-summary-conditions');
   await page.getByRole('tab', { name: 'Breakdown' }).click();
   await pressControl(page, 'Parts of Opaque');
@@ -37,6 +52,8 @@ test('results of a complete house', async ({ page }) => {
   await captureScreen(page, 'results-line-items-long');
   await pressControl(page, 'Close');
   await captureTab(page, 'Charts', 'results-charts');
+  await scrollToText(page, 'Room');
+  await captureScreen(page, 'results-room-bars');
   await scrollToText(page, 'Glass gain by hour');
   await captureScreen(page, 'results-glass-curve');
   await captureTab(page, 'Rooms', 'results-rooms');
@@ -72,6 +89,11 @@ test('results of a block with no heating load', async ({ page }) => {
   await captureTab(page, 'Rooms', 'results-block');
 });
 
+test('the table of a few rooms', async ({ page }) => {
+  await openResults(page, createHouse(4));
+  await captureTab(page, 'Rooms', 'results-few-rooms');
+});
+
 test('the fields of input checks', async ({ page }) => {
   await openResults(page, { ...createHouse(24), localConditions: { heatDesignF: 0 } });
   await pressControl(page, /^Review: Winter design temperature/);
@@ -89,6 +111,15 @@ test('results without a city', async ({ page }) => {
 test('results without rooms', async ({ page }) => {
   await openResults(page, createHouse(0));
   await captureScreen(page, 'results-no-rooms');
+});
+
+test('a failed calculation', async ({ page }) => {
+  await makeCalculationFail(page);
+  await openResults(page, createHouse());
+  await page.getByText('The calculation failed').waitFor();
+  await captureScreen(page, 'results-failure');
+  await pressControl(page, 'Export');
+  await captureScreen(page, 'export-calculation-failure');
 });
 
 test('a draft and its questions', async ({ page }) => {

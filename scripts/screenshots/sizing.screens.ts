@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Seed } from '../../dev/seedStorage';
 import type { Project } from '../../src/domain/project';
 import {
+  enterText,
   launchApp,
   openProject,
   openSection,
@@ -44,9 +45,15 @@ test('sizes, options and improvements', async ({ page }) => {
   await captureScreen(page, 'sizing-improvements');
   await scrollToText(page, 'All together');
   await captureScreen(page, 'sizing-together');
+  await pressControl(page, 'Save as a new project');
+  await captureScreen(page, 'sizing-saved-copy');
+  await pressControl(page, 'Stay here');
   await pressControl(page, 'Options');
   await pressControl(page, 'Edit capacities');
   await captureScreen(page, 'sizing-editor');
+  await enterText(page, 'Sensible cooling', '50000');
+  await scrollToText(page, 'Cooling capacity');
+  await captureScreen(page, 'sizing-editor-invalid');
 });
 
 test('a copied option in a dry, mild climate, in SI', async ({ page }) => {
@@ -64,7 +71,11 @@ test('a copied option in a dry, mild climate, in SI', async ({ page }) => {
   await pressControl(page, 'Options');
   await captureScreen(page, 'sizing-empty');
   await pressControl(page, 'Add option');
+  await captureScreen(page, 'sizing-add-menu');
   await pressControl(page, /^Copy from an earlier project/);
+  await enterText(page, 'Search earlier projects', 'Zanesville');
+  await captureScreen(page, 'sizing-copy-no-match');
+  await enterText(page, 'Search earlier projects', '');
   await pressControl(page, /^Ortega residence/);
   await captureScreen(page, 'sizing-copy');
   await pressControl(page, /^Mitsubishi/);

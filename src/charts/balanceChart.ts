@@ -30,7 +30,7 @@ const COLD_MARGIN_F = 5;
 const MIN_TICK_SPACING = 56;
 const SAMPLE_COUNT = 120;
 const DESIGN_LABEL_WIDTH = 76;
-const calloutSize = { width: 152, height: 28, gap: 26 };
+const calloutSize = { width: 152, height: 28, gap: 30 };
 
 export interface BalanceCallout {
   marker: Point;
@@ -79,7 +79,7 @@ function sampleTemperaturesF(startF: number, endF: number): number[] {
 function createCallout(marker: Point, plot: PlotArea, label: string): BalanceCallout {
   const { width, height, gap } = calloutSize;
   const aboveY = marker.y - gap - height;
-  const x = clamp(marker.x - width / 3, plot.left, plot.right - width);
+  const x = clamp(marker.x - width / 6, plot.left, plot.right - width);
   const y = aboveY >= plot.top ? aboveY : marker.y + gap;
   const labelAnchor = { x: x + width / 2, y: y + height / 2 + BALANCE_CHART_FONT_SIZE / 3 };
   return { marker, label, labelAnchor, box: { x, y, width, height } };

@@ -26,7 +26,7 @@ describe('a curve with an afternoon peak', () => {
 
   test('is summarized with its excursion', () => {
     expect(chart.summary).toBe(
-      'Gain through the glass peaks at 1,000 Btuh at 4 pm, 740 Btuh more than its daily average + 30%.',
+      'At 4 pm, gain through the glass peaks at 1,000 Btuh, 740 Btuh more than its daily average + 30%.',
     );
   });
 });

@@ -41,7 +41,7 @@ export function hasGlassGain(curve: GlassCurve): boolean {
 
 function summarizeCurve(curve: GlassCurve, peakHour: number, unitSystem: UnitSystem): string {
   const formatLoad = (btuh: number): string => formatQuantity(btuh, 'heatFlow', unitSystem);
-  const peak = `Gain through the glass peaks at ${formatLoad(curve.peakBtuh)} at ${formatHour(peakHour).toLowerCase()}`;
+  const peak = `At ${formatHour(peakHour).toLowerCase()}, gain through the glass peaks at ${formatLoad(curve.peakBtuh)}`;
   return curve.excursionBtuh > 0
     ? `${peak}, ${formatLoad(curve.excursionBtuh)} more than its daily average + 30%.`
     : `${peak}, within 30% of its daily average.`;

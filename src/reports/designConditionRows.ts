@@ -18,6 +18,8 @@ export interface ConditionRow {
   isUserEntered?: boolean;
 }
 
+export const USER_ENTERED_NOTE = 'Entered by user';
+
 export const localConditionLabels: Record<keyof LocalConditions, string> = {
   heatDesignF: 'Winter design temperature',
   coolDesignF: 'Summer design temperature',
@@ -42,38 +44,87 @@ const ductNotes: Record<DuctLossSource, string> = {
   notEntered: 'Not entered',
 };
 
-/** Returns the outdoor and indoor conditions that the loads are for. */
-export function createDesignConditionRows(
-  { city, conditions, loads }: CalculatedProject,
+const siteKinds: Record<keyof LocalConditions, QuantityKind> = {
+  heatDesignF: 'temperature',
+  coolDesignF: 'temperature',
+  dailyRangeF: 'temperatureDifference',
+  grainsDiff: 'humidityDifference',
+  lat: 'latitude',
+  elevationFt: 'elevation',
+};
+
+const seasons = [
+  { label: 'Winter, outside / inside', outdoorField: 'heatDesignF', indoorField: 'indoorHeatF' },
+  { label: 'Summer, outside / inside', outdoorField: 'coolDesignF', indoorField: 'indoorCoolF' },
+] as const;
+
+function createWeatherRow({ city }: CalculatedProject): ConditionRow {
+  return { label: 'Weather', value: formatCityName(city), note: city.stationName };
+}
+
+function createSiteRow(
+  { city, conditions }: CalculatedProject,
+  field: keyof LocalConditions,
+  unitSystem: UnitSystem,
+): ConditionRow {
+  const format = (value: number): string => formatQuantity(value, siteKinds[field], unitSystem);
+  const isUserEntered = conditions.isUserEntered[field];
+  return {
+    label: localConditionLabels[field],
+    value: format(conditions[field]),
+    note: isUserEntered ? `${USER_ENTERED_NOTE}; the city has ${format(city[field])}` : undefined,
+    isUserEntered,
+  };
+}
+
+/** Returns a row for winter and one for summer, each with its outdoor and indoor temperature. */
+export function createSeasonRows(
+  result: CalculatedProject,
   unitSystem: UnitSystem,
 ): ConditionRow[] {
+  return seasons.map(({ label, outdoorField, indoorField }) => {
+    const outdoorRow = createSiteRow(result, outdoorField, unitSystem);
+    const indoorValue = formatQuantity(result.conditions[indoorField], 'temperature', unitSystem);
+    return { ...outdoorRow, label, value: `${outdoorRow.value} / ${indoorValue}` };
+  });
+}
+
+/** Returns the conditions that matter most, and every other one that the user entered. */
+export function createKeyConditionRows(
+  result: CalculatedProject,
+  unitSystem: UnitSystem,
+): ConditionRow[] {
+  const enteredRows = (['grainsDiff', 'lat', 'elevationFt'] as const)
+    .filter((field) => result.conditions.isUserEntered[field])
+    .map((field) => createSiteRow(result, field, unitSystem));
+  return [
+    createWeatherRow(result),
+    ...createSeasonRows(result, unitSystem),
+    createSiteRow(result, 'dailyRangeF', unitSystem),
+    ...enteredRows,
+  ];
+}
+
+/** Returns all outdoor and indoor conditions that the loads are for. */
+export function createDesignConditionRows(
+  result: CalculatedProject,
+  unitSystem: UnitSystem,
+): ConditionRow[] {
+  const { conditions, loads } = result;
   const format = (value: number, kind: QuantityKind): string =>
     formatQuantity(value, kind, unitSystem);
-
-  function createSiteRow(field: keyof LocalConditions, kind: QuantityKind): ConditionRow {
-    const isUserEntered = conditions.isUserEntered[field];
-    return {
-      label: localConditionLabels[field],
-      value: format(conditions[field], kind),
-      note: isUserEntered
-        ? `Entered by user; the city has ${format(city[field], kind)}`
-        : undefined,
-      isUserEntered,
-    };
-  }
-
   return [
-    { label: 'Weather', value: formatCityName(city), note: city.stationName },
-    createSiteRow('heatDesignF', 'temperature'),
+    createWeatherRow(result),
+    createSiteRow(result, 'heatDesignF', unitSystem),
     { label: 'Indoor heating temperature', value: format(conditions.indoorHeatF, 'temperature') },
     { label: 'Heating difference', value: format(loads.basis.heatDeltaF, 'temperatureDifference') },
-    createSiteRow('coolDesignF', 'temperature'),
+    createSiteRow(result, 'coolDesignF', unitSystem),
     { label: 'Indoor cooling temperature', value: format(conditions.indoorCoolF, 'temperature') },
     { label: 'Cooling difference', value: format(loads.basis.coolDeltaF, 'temperatureDifference') },
-    createSiteRow('dailyRangeF', 'temperatureDifference'),
-    createSiteRow('grainsDiff', 'humidityDifference'),
-    createSiteRow('lat', 'latitude'),
-    createSiteRow('elevationFt', 'elevation'),
+    createSiteRow(result, 'dailyRangeF', unitSystem),
+    createSiteRow(result, 'grainsDiff', unitSystem),
+    createSiteRow(result, 'lat', unitSystem),
+    createSiteRow(result, 'elevationFt', unitSystem),
     {
       label: 'Altitude factor',
       value: conditions.isAltitudeApplied

@@ -6,6 +6,8 @@ import type { QuantityKind } from '../units/quantityKinds';
 
 export type FigureColumn = DisplayLoadColumn | keyof DisplayAirflows | 'glassPeak';
 
+export const loadColumns = ['heating', 'sensible', 'latent', 'cooling'] as const;
+
 interface ColumnDefinition {
   label: string;
   /** Fits the head of a column. */

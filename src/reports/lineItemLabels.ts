@@ -4,7 +4,7 @@ import { loadComponentLabels } from '../domain/loadComponentLabels';
 import { opaqueComponents } from '../domain/loadComponents';
 import { orientationLabels } from '../domain/orientation';
 import type { Project } from '../domain/project';
-import type { Surface } from '../domain/room';
+import type { Room, Surface } from '../domain/room';
 import { selectShownFactors } from './arithmeticText';
 
 /** Terms that the component's name alone does not describe. */
@@ -74,21 +74,21 @@ function describeExposure({
 }
 
 /**
- * Returns the function that locates a line item in `project`: "Kitchen · North · Brick wall".
- * Its result is empty for a whole-house load.
+ * Returns the function that locates a line item of `rooms`: "Kitchen · North · Brick wall". It
+ * leaves out the name of a single room, and its result is empty for a whole-house load.
  */
 export function createLocationDescriber(
   project: Project,
-  includesRoomName: boolean,
+  rooms: readonly Room[],
 ): (item: LineItem) => string {
   const typeNames = new Map<string | undefined, string>(
     [...project.envelopeTypes, ...project.glazingTypes].map((type) => [type.id, type.name]),
   );
   const surfaceLocations = new Map<string | undefined, (string | undefined)[]>(
-    project.rooms.flatMap((room) =>
+    rooms.flatMap((room) =>
       room.surfaces.map((surface) => [
         surface.id,
-        [includesRoomName ? room.name : undefined, describeExposure(surface)],
+        [rooms.length > 1 ? room.name : undefined, describeExposure(surface)],
       ]),
     ),
   );

@@ -81,7 +81,7 @@ export function explainBreakdownFigure(
   column: DisplayLoadColumn,
   unitSystem: UnitSystem,
 ): LineItemText[] {
-  const describeLocation = createLocationDescriber(result.project, result.project.rooms.length > 1);
+  const describeLocation = createLocationDescriber(result.project, result.project.rooms);
   const componentRows = rows.flatMap((row) => (row.id === 'opaque' ? row.parts : [row]));
   return getColumnLoads(column).flatMap((load) =>
     componentRows.flatMap((row) =>
@@ -102,12 +102,15 @@ export function explainRoomFigure(
   column: DisplayLoadColumn,
   unitSystem: UnitSystem,
 ): LineItemText[] {
-  const room = findRecord(result.loads.rooms, row.id);
-  if (!room) throw new RangeError(`row.id must name a room of the result, received ${row.id}`);
-  const describeLocation = createLocationDescriber(result.project, false);
+  const room = findRecord(result.project.rooms, row.id);
+  const roomLoads = findRecord(result.loads.rooms, row.id);
+  if (!room || !roomLoads) {
+    throw new RangeError(`row.id must name a room of the result, received ${row.id}`);
+  }
+  const describeLocation = createLocationDescriber(result.project, [room]);
   return getColumnLoads(column).flatMap((load) => {
     const items = loadComponents.flatMap((component) =>
-      room.lineItems.filter((item) => item.component === component && item.load === load),
+      roomLoads.lineItems.filter((item) => item.component === component && item.load === load),
     );
     return describeItems(items, row[load], describeLocation, unitSystem);
   });

@@ -25,7 +25,8 @@ function toNumericCell(text: string): Cell {
 
 /** Returns the Rooms table with its total row. */
 export function createRoomsCsv(result: CalculatedProject, unitSystem: UnitSystem): string {
-  const { columns, rows } = createRoomsGrid(result, unitSystem);
+  const roomsTable = createExportedRoomsTable(result, unitSystem);
+  const { columns, rows } = createRoomsGrid(roomsTable, result.project.mode, unitSystem);
   return serializeCsv(
     ['Room', ...columns.map(({ label, unit }) => `${label} (${unit})`)],
     rows.map(({ name, values }) => [name, ...values.map(toNumericCell)]),

@@ -1,13 +1,12 @@
 import type { CalculatedProject } from '../calculation/calculateProject';
 import type { CalculationMode } from '../domain/project';
 import { WHOLE_HOUSE_ROOM_NAME } from '../domain/roomNames';
+import type { ColorRole } from '../theme/colors';
 import { getUnitLabel } from '../units/conversions';
 import { formatNumber, formatQuantityParts } from '../units/formatQuantity';
 import type { UnitSystem } from '../units/quantityKinds';
-import { figureColumns, type FigureColumn } from './figureColumns';
+import { figureColumns, loadColumns, type FigureColumn } from './figureColumns';
 import { createRoomsTable, type RoomRow, type RoomsTable } from './roomsTable';
-
-export const loadColumns = ['heating', 'sensible', 'latent', 'cooling'] as const;
 
 /** A room, or the whole house, which has no glass peak of its own. */
 type RoomFigures = Omit<RoomRow, 'id' | 'glassPeak'> & { glassPeak?: number };
@@ -15,6 +14,7 @@ type RoomFigures = Omit<RoomRow, 'id' | 'glassPeak'> & { glassPeak?: number };
 interface RoomColumn {
   label: string;
   unit: string;
+  color: ColorRole;
   /** Returns the displayed number without its unit, or empty text where there is none. */
   formatValue: (figures: RoomFigures) => string;
 }
@@ -40,12 +40,14 @@ export function createExportedRoomsTable(
 function createColumns(mode: CalculationMode, unitSystem: UnitSystem): RoomColumn[] {
   const createColumn = (field: FigureColumn): RoomColumn => ({
     label: figureColumns[field].label,
+    color: figureColumns[field].color,
     unit: getUnitLabel(figureColumns[field].kind, unitSystem),
     formatValue: ({ [field]: value }) => (value === undefined ? '' : formatNumber(value, 0)),
   });
   return [
     {
       label: 'Floor area',
+      color: 'secondaryText',
       unit: getUnitLabel('area', unitSystem),
       formatValue: ({ floorAreaFt2 }) =>
         formatQuantityParts(floorAreaFt2, 'area', unitSystem).number,
@@ -57,16 +59,17 @@ function createColumns(mode: CalculationMode, unitSystem: UnitSystem): RoomColum
   ];
 }
 
+/** Formats a table from `createExportedRoomsTable`. */
 export function createRoomsGrid(
-  { project, loads }: CalculatedProject,
+  { rows, totals }: RoomsTable,
+  mode: CalculationMode,
   unitSystem: UnitSystem,
 ): RoomsGrid {
-  const { rows, totals } = createRoomsTable(loads, unitSystem);
-  const columns = createColumns(project.mode, unitSystem);
+  const columns = createColumns(mode, unitSystem);
   const wholeHouse = { ...totals, name: WHOLE_HOUSE_ROOM_NAME };
   return {
     columns,
-    rows: [...(project.mode === 'room' ? rows : []), wholeHouse].map((row) => ({
+    rows: [...(mode === 'room' ? rows : []), wholeHouse].map((row) => ({
       name: row.name,
       values: columns.map((column) => column.formatValue(row)),
     })),

@@ -7,7 +7,7 @@ import { hostileNames } from '../support/readExports';
 import { expect, launchApp, openProject, pressControl, test } from './support/preview';
 
 const company = { name: 'Maple Ridge Heating & Air', lines: ['(614) 555-0100'] };
-const PAGE_FOOTER = /Loadstead\s*Page \d+ of \d+/;
+const PAGE_FOOTER = /Load calculation: 14 Alder Street\s*Loadstead · Page \d+ of \d+/;
 
 /** Exports `project` from the app, and opens the HTML that it printed in a page of its own. */
 async function openReport(page: Page, project: Project) {
@@ -37,6 +37,15 @@ for (const roomCount of [1, 40]) {
     expect(pages.filter((pageText) => pageText === '')).toEqual([]);
   });
 }
+
+test('the first page holds the whole summary under long names', async ({ page }) => {
+  const longName = 'Upstairs guest bedroom over the attached garage, with its closet';
+  const house = createHouse(14);
+  const rooms = house.rooms.map((room) => ({ ...room, name: longName }));
+  const project = { ...house, rooms, name: `14 Alder ${longName}`, client: longName.repeat(3) };
+  const pages = await printPages(await openReport(page, project));
+  expect(pages[0]).toContain('Slices run clockwise');
+});
 
 test('a Rooms table that spans pages repeats its header', async ({ page }) => {
   const pages = await printPages(await openReport(page, createHouse(40)));

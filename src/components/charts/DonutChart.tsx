@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { createDonutArcs, type DonutSlice } from '../../charts/donut';
+import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { QuantityParts } from '../../units/formatQuantity';
 import { AppText } from '../AppText';
@@ -13,6 +14,7 @@ import { LegendItem } from './LegendItem';
 const MIN_LEGEND_WIDTH = 160;
 const THICKNESS_FRACTION = 0.17;
 const SLICE_GAP = 3;
+const sizes = { min: 140, max: 190 };
 /** Below this size, the total needs smaller type to fit inside the ring. */
 const MIN_LARGE_SIZE = 170;
 
@@ -21,18 +23,40 @@ interface DonutChartProps {
   label: string;
   slices: readonly DonutSlice[];
   total: QuantityParts;
-  size: number;
+  /** Shown in place of the legend when there are no slices. */
+  emptyText: string;
+  /** The width available to the ring and its legend. */
+  width: number;
 }
 
 /** A ring with its total inside. The legend is its text equivalent, and wraps under it. */
-export function DonutChart({ label, slices, total, size }: DonutChartProps): ReactElement {
+export function DonutChart({
+  label,
+  slices,
+  total,
+  emptyText,
+  width,
+}: DonutChartProps): ReactElement {
   const { colors, fontScale } = useTheme();
+  const legendWidth = MIN_LEGEND_WIDTH * fontScale;
+  const freeWidth = Math.floor(width - legendWidth - spacing.lg);
+  const size = freeWidth < sizes.min ? sizes.max : Math.min(freeWidth, sizes.max);
   const thickness = Math.round(size * THICKNESS_FRACTION);
   const arcs = createDonutArcs(slices, { size, thickness, gap: SLICE_GAP });
   return (
     <Row wraps gap="lg" justify="center">
       <View accessible role="img" aria-label={`${label}: ${total.number} ${total.unit}`}>
         <Svg width={size} height={size}>
+          {arcs.length === 0 && (
+            <Circle
+              cx={size / 2}
+              cy={size / 2}
+              r={(size - thickness) / 2}
+              fill="none"
+              stroke={colors.divider}
+              strokeWidth={thickness}
+            />
+          )}
           {arcs.map((arc) => (
             <Path key={arc.key} d={arc.path} fill={colors.series[arc.key]} />
           ))}
@@ -52,7 +76,12 @@ export function DonutChart({ label, slices, total, size }: DonutChartProps): Rea
           </AppText>
         </View>
       </View>
-      <Column gap="sm" style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
+      <Column gap="sm" style={[styles.legend, { flexBasis: legendWidth }]}>
+        {slices.length === 0 && (
+          <AppText variant="bodySmall" color="secondaryText">
+            {emptyText}
+          </AppText>
+        )}
         {slices.map((slice) => (
           <LegendItem
             key={slice.key}

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text, type LineProps } from 'react-native-svg';
 
 import type { GlassCurve } from '../../calculation/glassCurve';
 import { createGlassCurveChart, glassCurveLabels } from '../../charts/glassCurveChart';
 import { useUnitSystem } from '../../store/AppContext';
+import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { fontFamilies } from '../../theme/typography';
 import { formatQuantity } from '../../units/formatQuantity';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
-import { Grid } from '../Grid';
 import { LegendItem } from './LegendItem';
 
 const HEIGHT = 210;
-const MIN_LEGEND_ITEM_WIDTH = 210;
+const MIN_INLINE_LEGEND_WIDTH = 660;
 const margins = { left: 54, top: 10, right: 8, bottom: 26 };
 
 interface GlassCurvePlotProps {
@@ -25,7 +25,7 @@ interface GlassCurvePlotProps {
 /** The hourly gain through glass against its daily average. Its caption is the text equivalent. */
 export function GlassCurvePlot({ curve, width }: GlassCurvePlotProps): ReactElement {
   const { colors, fontScale } = useTheme();
-  const isLegendInline = width > 2 * MIN_LEGEND_ITEM_WIDTH * fontScale;
+  const isLegendInline = width >= MIN_INLINE_LEGEND_WIDTH * fontScale;
   const unitSystem = useUnitSystem();
   const plot = { ...margins, right: width - margins.right, bottom: HEIGHT - margins.bottom };
   const chart = createGlassCurveChart(curve, plot, unitSystem);
@@ -62,7 +62,7 @@ export function GlassCurvePlot({ curve, width }: GlassCurvePlotProps): ReactElem
           </G>
         </Svg>
       </View>
-      <Grid minItemWidth={MIN_LEGEND_ITEM_WIDTH} gap={isLegendInline ? 'xxl' : 'sm'}>
+      <View style={isLegendInline ? styles.inlineLegend : styles.stackedLegend}>
         <LegendItem
           color={colors.coolingGraphic}
           label={glassCurveLabels.peak}
@@ -78,7 +78,12 @@ export function GlassCurvePlot({ curve, width }: GlassCurvePlotProps): ReactElem
           label={glassCurveLabels.mean}
           value={formatLoad(curve.meanBtuh)}
         />
-      </Grid>
+      </View>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  inlineLegend: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xxl },
+  stackedLegend: { gap: spacing.sm },
+});

@@ -13,11 +13,13 @@ interface LegendItemProps {
 
 export function LegendItem({ color, label, value }: LegendItemProps): ReactElement {
   return (
-    <Row accessible role="group" aria-label={`${label}: ${value}`}>
-      <Swatch color={color} />
-      <AppText variant="secondary" color="text" style={styles.label}>
-        {label}
-      </AppText>
+    <Row accessible role="group" aria-label={`${label}: ${value}`} justify="space-between">
+      <Row style={styles.shrinks}>
+        <Swatch color={color} />
+        <AppText variant="secondary" color="text" style={styles.shrinks}>
+          {label}
+        </AppText>
+      </Row>
       <AppText variant="label" weight="bold" isTabular>
         {value}
       </AppText>
@@ -25,4 +27,4 @@ export function LegendItem({ color, label, value }: LegendItemProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({ shrinks: { flexShrink: 1 } });

@@ -9,7 +9,7 @@ export interface DocumentContext extends Letterhead {
 }
 
 interface DocumentParts {
-  /** The title of the browser tab and of the PDF. */
+  /** The title of the browser tab and of the PDF, and the footer of each page. */
   title: string;
   /** Shown in the company header, such as "Load calculation". */
   kind: string;
@@ -26,7 +26,9 @@ export function renderDocument(
   { title, kind, body, styles = '' }: DocumentParts,
   context: DocumentContext,
 ): string {
-  const styleElement = new Html(`<style>${createDocumentStyles(context.layout)}${styles}</style>`);
+  const styleElement = new Html(
+    `<style>${createDocumentStyles(context.layout, title)}${styles}</style>`,
+  );
   return html`<!doctype html>
     <html lang="en">
       <head>

@@ -115,14 +115,21 @@ ${NARROW_SCREEN_QUERY} {
 }
 `;
 
+/** Escapes each ASCII character but letters and digits, so no text can end the string or element. */
+function quoteCssString(text: string): string {
+  const escapeCharacter = (character: string): string =>
+    `\\${character.charCodeAt(0).toString(16).padStart(6, '0')}`;
+  return `'${text.replace(/[^A-Za-z0-9\u0080-\uffff]/g, escapeCharacter)}'`;
+}
+
 /** Android takes its margins from `@page`. An engine without margin boxes omits the footer. */
-export function createDocumentStyles({ paperSize, marginPt }: PageLayout): string {
+export function createDocumentStyles({ paperSize, marginPt }: PageLayout, title: string): string {
   const footerStyle = `font: 500 10px ${FONT_STACK}; color: ${colors.secondaryText};`;
   return `
 @page { size: ${paperSize}; margin: ${marginPt}pt; }
 @page {
-  @bottom-left { content: 'Loadstead'; ${footerStyle} }
-  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); ${footerStyle} }
+  @bottom-left { content: ${quoteCssString(title)}; ${footerStyle} }
+  @bottom-right { content: 'Loadstead · Page ' counter(page) ' of ' counter(pages); width: 160px; ${footerStyle} }
 }
 ${createFontStyles()}
 ${elementStyles}`;

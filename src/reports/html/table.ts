@@ -24,15 +24,17 @@ function renderColumnHeader({ label, isNumeric, widthPercent }: TableColumn): Ht
 
 function renderRow({ cells, kind }: TableRow, columns: readonly TableColumn[]): Html {
   const [header, ...values] = cells;
-  const columnSpan = kind === 'group' ? columns.length : 1;
+  const headerCell =
+    kind === 'group'
+      ? html`<th scope="row" colspan="${columns.length}">${header}</th>`
+      : html`<th scope="row">${header}</th>`;
   const valueCells = values.map((value, index) =>
     columns[index + 1]?.isNumeric
       ? html`<td class="numeric">${value}</td>`
       : html`<td>${value}</td>`,
   );
   return html`<tr class="${kind}">
-    <th scope="row" colspan="${columnSpan}">${header}</th>
-    ${valueCells}
+    ${headerCell}${valueCells}
   </tr>`;
 }
 

@@ -1,9 +1,8 @@
+import { lightColors as colors, type ColorRole } from '../../theme/colors';
 import { formatQuantity } from '../../units/formatQuantity';
 import type { QuantityKind, UnitSystem } from '../../units/quantityKinds';
 import { renderBadge } from '../html/blocks';
 import { html, type Html, type HtmlContent } from '../html/html';
-
-export const USER_ENTERED_NOTE = 'Entered by user';
 
 /** Appends an "Assumed" badge to `content` while nobody has confirmed the value. */
 export function markAssumed(content: HtmlContent, isAssumed: boolean | undefined): HtmlContent {
@@ -19,8 +18,14 @@ export function renderDetailedName(
 }
 
 /** Renders a column heading with its unit on a second line. */
-export function renderUnitHeading(label: string, unit: string): Html {
-  return html`${label}<br /><span class="detail">${unit}</span>`;
+export function renderUnitHeading(
+  label: string,
+  unit: string,
+  color: ColorRole = 'secondaryText',
+): Html {
+  return html`<span style="color:${colors[color]}">${label}</span><br /><span class="detail"
+      >${unit}</span
+    >`;
 }
 
 export function renderTableNote(content: HtmlContent): Html {

@@ -3,9 +3,8 @@ import { lightColors as colors } from '../../theme/colors';
 import { formatNumber, formatQuantityParts } from '../../units/formatQuantity';
 import type { UnitSystem } from '../../units/quantityKinds';
 import { getDisplayTotals, type DisplayLoadColumn } from '../displayTotals';
-import { figureColumns } from '../figureColumns';
+import { figureColumns, loadColumns } from '../figureColumns';
 import { html, type Html } from '../html/html';
-import { loadColumns } from '../roomsGrid';
 
 /** Stroked paths on a 16 × 16 grid. */
 const icons: Record<DisplayLoadColumn, { path: string; color: string }> = {

@@ -1,21 +1,30 @@
 import { loadKindLabels } from '../../domain/loadComponentLabels';
 import type { LoadKind } from '../../domain/loadComponents';
+import type { CalculationMode } from '../../domain/project';
 import { formatNumber } from '../../units/formatQuantity';
-import type { Html } from '../html/html';
+import { html, type Html, type HtmlContent } from '../html/html';
 import { renderTable, type TableRow } from '../html/table';
 import type { LineItemText } from '../lineItemText';
 import type { RoomRow } from '../roomsTable';
 import { renderDetailedName } from './annotations';
 
-/** Drops the unit, which the column heading carries, and keeps the result on a line with "=". */
-function formatCell(item: LineItemText | undefined): string | undefined {
-  return item?.arithmetic.slice(0, item.arithmetic.lastIndexOf(' ')).replace('= ', '=\u00a0');
+/** A room's products have one more factor, and the whole house's locations also name a room. */
+const columnWidthsPercent: Record<CalculationMode, { name: number; heating: number }> = {
+  room: { name: 33, heating: 32 },
+  block: { name: 45, heating: 26 },
+};
+
+/** Sets the result in bold without its unit, which the column heading carries. */
+function renderCell(item: LineItemText | undefined): HtmlContent {
+  if (!item) return undefined;
+  const [product, result] = item.arithmetic.split(' = ');
+  return html`${result && `${product} =\u00a0`}<b>${formatNumber(item.value, 0)}</b>`;
 }
 
 function createItemRow(item: LineItemText, coolingItem?: LineItemText): TableRow {
   const name = renderDetailedName(item.label, [item.location]);
-  if (item.load !== 'heating') return { cells: [name, '', formatCell(item)] };
-  return { cells: [name, formatCell(item), formatCell(coolingItem)] };
+  if (item.load !== 'heating') return { cells: [name, '', renderCell(item)] };
+  return { cells: [name, renderCell(item), renderCell(coolingItem)] };
 }
 
 /** Puts the heating and sensible items of one source on one row, keeping the order of each list. */
@@ -44,14 +53,16 @@ export function renderLineItemTable(
   items: readonly LineItemText[],
   row: RoomRow,
   unit: string,
+  mode: CalculationMode,
 ): Html {
+  const widths = columnWidthsPercent[mode];
   const selectItems = (load: LoadKind): LineItemText[] =>
     items.filter((item) => item.load === load);
   const formatTotal = (load: LoadKind): string => formatNumber(row[load], 0);
   return renderTable(
     [
-      { label: `Line items: ${row.name}`, widthPercent: 34 },
-      { label: `Heating, ${unit}`, isNumeric: true, widthPercent: 30.5 },
+      { label: `Line items: ${row.name}`, widthPercent: widths.name },
+      { label: `Heating, ${unit}`, isNumeric: true, widthPercent: widths.heating },
       { label: `Cooling, ${unit}`, isNumeric: true },
     ],
     [

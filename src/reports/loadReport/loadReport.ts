@@ -23,7 +23,7 @@ export function renderLoadReport(
 ): string {
   const roomsTable = createExportedRoomsTable(result, unitSystem);
   const body = [
-    renderSummaryPage(result, roomsTable, unitSystem),
+    renderSummaryPage(result, roomsTable, context.company, unitSystem),
     renderConditionSections(result, unitSystem),
     renderBreakdownSection(result, unitSystem),
     renderRoomsSection(result, roomsTable, unitSystem),

@@ -26,11 +26,15 @@ export const loadReportStyles = `
 .legend i { flex: none; width: 10px; height: 10px; margin-right: 8px; border-radius: 3px; }
 .legend b { margin-left: auto; padding-left: 6px; white-space: nowrap; }
 
-.room-loads table { font-size: 12px; }
-.room-loads td, .room-loads tbody th { padding-top: 3px; padding-bottom: 3px; vertical-align: middle; }
-.room-loads .bar-cell { display: flex; align-items: center; }
-.room-loads .bar-cell b { flex: none; width: 62px; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
-.room-loads thead th:nth-child(3), .room-loads td:nth-child(3) { padding-left: 26px; }
+.load-bars table { font-size: 12px; table-layout: fixed; }
+.load-bars tbody th { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
+.load-bars td, .load-bars tbody th { padding-top: 3px; padding-bottom: 3px; vertical-align: middle; }
+.load-bars .bar-cell { display: flex; align-items: center; }
+.load-bars .bar-cell b { flex: none; width: 62px; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+.load-bars thead th:nth-child(3), .load-bars td:nth-child(3) { padding-left: 26px; }
+.spacious .donuts { margin: 26px 0 24px; }
+.spacious .donut { margin-top: 10px; }
+.spacious .load-bars td, .spacious .load-bars tbody th { padding-top: 8px; padding-bottom: 8px; }
 .track { flex: 1; background: ${colors.divider}; border-radius: 4px; }
 .bar { height: 7px; border-radius: 4px; }
 
@@ -44,9 +48,9 @@ export const loadReportStyles = `
 .room-table table { font-size: 10.5px; }
 .room-table td, .room-table th { padding-top: 2px; padding-bottom: 2px; }
 .line-items { margin-top: 10px; }
-.line-items table { table-layout: fixed; }
+.line-items table { font-size: 10px; table-layout: fixed; }
 .line-items thead th { overflow-wrap: anywhere; }
-.line-items td.numeric { white-space: normal; font-variant-numeric: normal; }
+.line-items td.numeric { padding-left: 6px; white-space: normal; font-variant-numeric: normal; }
 .line-items .total > * { padding-bottom: 8px; }
 .method p { margin-bottom: 4px; font-size: 11px; }
 .method .subsection { margin-top: 10px; }
@@ -57,9 +61,11 @@ ${NARROW_SCREEN_QUERY} {
   .key-figure + .key-figure { border-left: 0; }
   .key-figure b { font-size: 22px; }
   .line-items table { min-width: 640px; }
-  .room-loads .bar-cell b { margin-left: auto; }
-  .room-loads thead th { text-align: right; }
-  .room-loads thead th:first-child { text-align: left; }
+  .load-bars .bar-cell b { margin-left: auto; }
+  .load-bars thead th { text-align: right; }
+  .load-bars thead th:first-child { text-align: left; }
+  .load-bars table { table-layout: auto; }
+  .load-bars tbody th { white-space: normal; }
   .track { display: none; }
 }
 `;

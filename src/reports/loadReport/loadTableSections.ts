@@ -4,11 +4,12 @@ import type { UnitSystem } from '../../units/quantityKinds';
 import { explainAirflow } from '../airflowText';
 import { createBreakdownTable } from '../breakdownTable';
 import type { DisplayLoads } from '../displayTotals';
-import { figureColumns } from '../figureColumns';
+import { figureColumns, loadColumns } from '../figureColumns';
 import { renderNote, renderSection } from '../html/blocks';
 import type { Html } from '../html/html';
 import { renderTable, type TableRow } from '../html/table';
-import { createRoomsGrid, loadColumns } from '../roomsGrid';
+import { hasNegativeLatent, negativeLatentNotes } from '../negativeLatentNotes';
+import { createRoomsGrid } from '../roomsGrid';
 import type { RoomsTable } from '../roomsTable';
 import { renderTableNote, renderUnitHeading } from './annotations';
 
@@ -22,7 +23,7 @@ export function renderBreakdownSection({ loads }: CalculatedProject, unitSystem:
     kind,
   });
   const columns = loadColumns.map((column) => ({
-    label: renderUnitHeading(figureColumns[column].label, totals.unit),
+    label: renderUnitHeading(figureColumns[column].label, totals.unit, figureColumns[column].color),
     isNumeric: true,
     widthPercent: 17,
   }));
@@ -30,28 +31,28 @@ export function renderBreakdownSection({ loads }: CalculatedProject, unitSystem:
     createRow(row.label, row),
     ...row.parts.map((part) => createRow(part.label, part, 'part')),
   ]);
-  return renderSection(
-    'Breakdown by component',
+  return renderSection('Breakdown by component', [
     renderTable(
       [{ label: 'Component' }, ...columns],
       [...componentRows, createRow('Total', totals, 'total')],
     ),
-  );
+    hasNegativeLatent(loads.components) && renderTableNote(negativeLatentNotes.table),
+  ]);
 }
 
 export function renderRoomsSection(
   result: CalculatedProject,
-  { totals }: RoomsTable,
+  roomsTable: RoomsTable,
   unitSystem: UnitSystem,
 ): Html {
-  const { columns, rows } = createRoomsGrid(result, unitSystem);
+  const { columns, rows } = createRoomsGrid(roomsTable, result.project.mode, unitSystem);
   const table = renderTable(
     [
-      { label: 'Room', widthPercent: 24 },
-      ...columns.map(({ label, unit }) => ({
-        label: renderUnitHeading(label, unit),
+      { label: 'Room', widthPercent: 26 },
+      ...columns.map(({ label, unit, color }) => ({
+        label: renderUnitHeading(label, unit, color),
         isNumeric: true,
-        widthPercent: 9.5,
+        widthPercent: label === figureColumns.glassPeak.label ? 11 : 9,
       })),
     ],
     rows.map(({ name, values }, index) => ({
@@ -60,7 +61,7 @@ export function renderRoomsSection(
     })),
   );
   const airflowNotes = (['heatingAirflow', 'coolingAirflow'] as const).map((column) => {
-    const { formula, arithmetic } = explainAirflow(result, totals, column, unitSystem);
+    const { formula, arithmetic } = explainAirflow(result, roomsTable.totals, column, unitSystem);
     return renderNote(`${figureColumns[column].label} = ${formula}: ${arithmetic}`);
   });
   const glassPeakNote =

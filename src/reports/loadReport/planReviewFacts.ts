@@ -7,9 +7,10 @@ import { findRecord } from '../../domain/records';
 import { formatNumber, formatQuantity } from '../../units/formatQuantity';
 import type { QuantityKind, UnitSystem } from '../../units/quantityKinds';
 import { sumValues } from '../../units/rounding';
+import { USER_ENTERED_NOTE } from '../designConditionRows';
 import { getDisplayTotals, type DisplayLoadColumn } from '../displayTotals';
 import type { Fact } from '../html/blocks';
-import { markAssumed, USER_ENTERED_NOTE } from './annotations';
+import { markAssumed } from './annotations';
 
 /** Returns each opening of `kind` with its type. Types that no opening uses do not count. */
 function listGlazing(project: Project, kind: GlazingKind): { type: GlazingType; count: number }[] {

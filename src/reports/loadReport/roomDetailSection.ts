@@ -65,7 +65,7 @@ export function renderRoomDetailSection(
   const itemsByRow = rows.map((row) => listExportedLineItems(result, row, unitSystem));
   const roomInputs = project.rooms.map((room) => renderRoomInputs(project, room, unitSystem));
   const itemTables = itemsByRow.map((items, index) => {
-    const table = renderLineItemTable(items, getRow(rows, index), totals.unit);
+    const table = renderLineItemTable(items, getRow(rows, index), totals.unit, project.mode);
     return html`<div class="room-table line-items">${table}</div>`;
   });
   // WebKit does not repeat a table's header on the next page, so each room stays on one page.

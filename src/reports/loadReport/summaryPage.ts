@@ -1,27 +1,32 @@
 import type { CalculatedProject } from '../../calculation/calculateProject';
 import { describeDraftReason } from '../../calculation/draftReasonText';
 import { formatCityName } from '../../catalog/cities';
-import { createRoomBars } from '../../charts/roomBars';
 import { orientationLabels } from '../../domain/orientation';
 import { getPeopleCount } from '../../domain/project';
-import { lightColors as colors } from '../../theme/colors';
+import type { Company } from '../../domain/settings';
 import { formatCount } from '../../units/formatCount';
-import { formatNumber, formatQuantity } from '../../units/formatQuantity';
+import { formatNumber } from '../../units/formatQuantity';
 import type { UnitSystem } from '../../units/quantityKinds';
-import { roundToDecimals } from '../../units/rounding';
 import { createAssumptionRows } from '../assumptionRows';
 import { createChecksumRows } from '../checksumRows';
-import { figureColumns } from '../figureColumns';
+import { createSeasonRows, USER_ENTERED_NOTE } from '../designConditionRows';
 import { renderColumns, renderNotice, renderTiles, renderTitle, type Fact } from '../html/blocks';
+import { listCompanyDetails } from '../html/companyHeader';
 import { html, type Html, type HtmlContent } from '../html/html';
-import { renderTable, type TableRow } from '../html/table';
+import { hasNegativeLatent, negativeLatentNotes } from '../negativeLatentNotes';
 import type { RoomsTable } from '../roomsTable';
 import { renderDonutFigure } from './donutFigure';
 import { renderKeyFigures } from './keyFigures';
-import { USER_ENTERED_NOTE } from './annotations';
+import { createRoomBarTable, createSourceBarTable, renderLoadBars } from './loadBars';
 
-/** As many as fit on page 1 of Letter paper. A draft's notice takes the space of three. */
-const maxBarCounts = { final: 12, draft: 9 };
+const barCounts = { min: 3, max: 12 };
+/** The height of a draft's notice, in bars. */
+const DRAFT_NOTICE_BAR_COUNT = 3;
+/** The letterhead and title wrap beyond about this many characters, and then displace bars. */
+const MAX_SHORT_HEADING_LENGTH = 220;
+const HEADING_LENGTH_PER_BAR = 90;
+/** Up to this part of the bars that fit, the page has room for wider spacing. */
+const MAX_SPACIOUS_BAR_FRACTION = 0.67;
 
 function renderDraftNotice(
   { draftReasons }: CalculatedProject,
@@ -37,89 +42,68 @@ function renderDraftNotice(
 }
 
 function createConditionTiles(
-  { conditions }: CalculatedProject,
+  result: CalculatedProject,
   { totals, airflowUnit }: RoomsTable,
   unitSystem: UnitSystem,
 ): Fact[] {
-  const formatTemperatures = (...temperaturesF: number[]): string =>
-    temperaturesF.map((value) => formatQuantity(value, 'temperature', unitSystem)).join(' / ');
-  const getNote = (isUserEntered: boolean): HtmlContent => isUserEntered && USER_ENTERED_NOTE;
   return [
-    {
-      label: 'Winter, out / in',
-      value: formatTemperatures(conditions.heatDesignF, conditions.indoorHeatF),
-      note: getNote(conditions.isUserEntered.heatDesignF),
-    },
-    {
-      label: 'Summer, out / in',
-      value: formatTemperatures(conditions.coolDesignF, conditions.indoorCoolF),
-      note: getNote(conditions.isUserEntered.coolDesignF),
-    },
+    ...createSeasonRows(result, unitSystem).map(({ label, value, isUserEntered }) => ({
+      label,
+      value,
+      note: isUserEntered && USER_ENTERED_NOTE,
+    })),
     { label: 'Heating airflow', value: `${formatNumber(totals.heatingAirflow, 0)} ${airflowUnit}` },
     { label: 'Cooling airflow', value: `${formatNumber(totals.coolingAirflow, 0)} ${airflowUnit}` },
   ];
 }
 
-function renderBarCell(load: number, fraction: number, color: string): Html {
-  const style = `width:${roundToDecimals(100 * fraction, 1)}%;background:${color}`;
-  return html`<div class="bar-cell">
-    <div class="track"><div class="bar" style="${style}"></div></div>
-    <b>${formatNumber(load, 0)}</b>
-  </div>`;
+/** Returns how many bars fit on page 1 of Letter paper, under headings of `headingTexts`. */
+function countFittingBars(headingTexts: readonly (string | undefined)[], isDraft: boolean): number {
+  const excessLength = Math.max(0, headingTexts.join('').length - MAX_SHORT_HEADING_LENGTH);
+  const displacedCount =
+    Math.ceil(excessLength / HEADING_LENGTH_PER_BAR) + (isDraft ? DRAFT_NOTICE_BAR_COUNT : 0);
+  return Math.max(barCounts.min, barCounts.max - displacedCount);
 }
 
-function renderRoomLoads({ rows, totals, airflowUnit }: RoomsTable, maxBarCount: number): Html {
-  const tableRows = createRoomBars(rows, maxBarCount).map(({ room, fractions }): TableRow => ({
-    cells: [
-      room.name,
-      renderBarCell(room.heating, fractions.heating, colors.heatingGraphic),
-      renderBarCell(room.sensible, fractions.sensible, colors.coolingGraphic),
-      html`<b>${formatNumber(room.coolingAirflow, 0)}</b>`,
-    ],
-  }));
-  const columns = [
-    { label: html`<span class="overline">Room</span>`, widthPercent: 24 },
-    {
-      label: html`<span class="heating">${figureColumns.heating.label}, ${totals.unit}</span>`,
-      widthPercent: 31,
-    },
-    {
-      label: html`<span class="cooling">${figureColumns.sensible.label}, ${totals.unit}</span>`,
-      widthPercent: 31,
-    },
-    { label: `Cooling ${airflowUnit}`, isNumeric: true },
-  ];
-  return html`<div class="room-loads">${renderTable(columns, tableRows)}</div>`;
-}
-
-/** Renders what a homeowner reads. Of many rooms, it shows those with the largest loads. */
+/** Renders what a homeowner reads. Its bars are the largest rooms, or the sources of a single one. */
 export function renderSummaryPage(
   result: CalculatedProject,
   roomsTable: RoomsTable,
+  company: Company,
   unitSystem: UnitSystem,
 ): Html {
-  const { project, city, loads } = result;
+  const { project, city, loads, draftReasons } = result;
   const { frontOrientation } = project;
-  const maxBarCount = maxBarCounts[result.draftReasons.length > 0 ? 'draft' : 'final'];
-  const roomCount = roomsTable.rows.length;
-  const title = renderTitle(project.name, [
+  const details = [
     project.client,
     project.siteText || formatCityName(city),
     `${formatCount(project.bedrooms, 'bedroom')}, ${formatCount(getPeopleCount(project), 'person', 'people')}`,
     frontOrientation && `Front faces ${orientationLabels[frontOrientation].toLowerCase()}`,
-  ]);
+  ];
+  const maxBarCount = countFittingBars(
+    [company.name, ...listCompanyDetails(company), project.name, ...details],
+    draftReasons.length > 0,
+  );
+  const barTable =
+    roomsTable.rows.length > 1
+      ? createRoomBarTable(roomsTable)
+      : createSourceBarTable(loads, unitSystem);
+  const rowCount = barTable.rows.length;
+  const isSpacious = rowCount <= MAX_SPACIOUS_BAR_FRACTION * maxBarCount;
   const donuts = (['heating', 'cooling'] as const).map((season) =>
     renderDonutFigure(loads.components, roomsTable.totals, season),
   );
-  return html`<div class="summary">
-    ${renderDraftNotice(result, unitSystem)} ${title} ${renderKeyFigures(result, unitSystem)}
+  return html`<div class="summary ${isSpacious && 'spacious'}">
+    ${renderDraftNotice(result, unitSystem)} ${renderTitle(project.name, details)}
+    ${renderKeyFigures(result, unitSystem)}
     ${renderTiles(createConditionTiles(result, roomsTable, unitSystem))}
     ${renderTiles(createChecksumRows(loads, unitSystem))}
     <div class="donuts">${renderColumns(donuts)}</div>
-    ${renderRoomLoads(roomsTable, maxBarCount)}
+    ${renderLoadBars(barTable, maxBarCount)}
     <p class="note summary-footer">
       Slices run clockwise from the top.
-      ${roomCount > maxBarCount && `These are the ${maxBarCount} largest of ${roomCount} room loads.`}
+      ${hasNegativeLatent(loads.components) && negativeLatentNotes.shares}
+      ${rowCount > maxBarCount && `These are the ${maxBarCount} largest of ${rowCount} ${barTable.subject.toLowerCase()} loads.`}
       All figures, inputs, method and limits follow.
       ${createAssumptionRows(project).length > 0 && 'Inputs marked “Assumed” are typical values that were not confirmed for this house.'}
     </p>

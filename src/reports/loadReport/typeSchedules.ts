@@ -18,7 +18,7 @@ import type { Project } from '../../domain/project';
 import { getUnitLabel } from '../../units/conversions';
 import { formatQuantity } from '../../units/formatQuantity';
 import type { UnitSystem } from '../../units/quantityKinds';
-import { renderNote, renderSection } from '../html/blocks';
+import { renderNote, renderPhrases, renderSection } from '../html/blocks';
 import type { HtmlContent } from '../html/html';
 import { renderTable, type TableColumn, type TableRow } from '../html/table';
 import {
@@ -56,6 +56,7 @@ function createEnvelopeRow(type: EnvelopeType, unitSystem: UnitSystem): TableRow
 function describeShading(type: GlazingType, unitSystem: UnitSystem): HtmlContent {
   const { intShade, extShade, intShadeColor = DEFAULT_SHADE_COLOR } = type;
   const glassClass = type.glassClass ?? estimateGlassClass(type.uFactor, type.shgc);
+  const classSource = type.glassClass ? '' : ', estimated from U-factor and SHGC';
   const hasInsideShade = intShade !== 'none';
   const color = hasInsideShade ? `, ${shadeColorLabels[intShadeColor].toLowerCase()}` : '';
   const outside =
@@ -66,10 +67,11 @@ function describeShading(type: GlazingType, unitSystem: UnitSystem): HtmlContent
     describeOptionalQuantity('Overhang', type.overhangDepthFt, 'length', unitSystem),
     describeOptionalQuantity('Gap above glass', type.overhangHeightFt, 'length', unitSystem),
     describeOptionalQuantity('Glass height', type.windowHeightFt, 'length', unitSystem),
-    hasInsideShade && `Shade factor for ${glassClassLabels[glassClass].toLowerCase()}`,
+    hasInsideShade &&
+      `Shade factor for ${glassClassLabels[glassClass].toLowerCase()}${classSource}`,
   ];
   return [
-    `Inside: ${internalShadeLabels[intShade]}${color} · Outside: ${outside}`,
+    renderPhrases([`Inside: ${internalShadeLabels[intShade]}${color}`, `Outside: ${outside}`]),
     renderNote(details.filter(Boolean).join(' · ')),
   ];
 }

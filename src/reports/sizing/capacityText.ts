@@ -20,6 +20,9 @@ export function formatCapacityRange(range: CapacityRange, unitSystem: UnitSystem
   return `${min}–${formatNumber(Math.floor(convert(range.maxBtuh)), 0)} ${unit}`;
 }
 
+/** A unit that the next size of an "or" list has too. */
+const REPEATED_UNIT = /( \w+)(?= or [\d.,]+\1)/g;
+
 export type NominalService = 'cooling' | 'heating';
 
 /** Formats a size as it is sold: `2.5 tons`, `60,000 Btuh` or `8.8 kW`. */
@@ -34,12 +37,15 @@ export function formatNominalSize(
     : formatQuantity(sizeBtuh, 'heatFlow', unitSystem);
 }
 
-/** Formats the sizes of a match: `2 tons or 2.5 tons`, `Over 5 tons`. */
+/** Formats the sizes of a match: `2 or 2.5 tons`, `Over 5 tons`. */
 export function formatNominalMatch(
   { status, sizesBtuh }: NominalMatch,
   service: NominalService,
   unitSystem: UnitSystem,
 ): string {
-  const sizes = sizesBtuh.map((size) => formatNominalSize(size, service, unitSystem)).join(' or ');
+  const sizes = sizesBtuh
+    .map((size) => formatNominalSize(size, service, unitSystem))
+    .join(' or ')
+    .replace(REPEATED_UNIT, '');
   return status === 'exceedsLargest' ? `Over ${sizes}` : sizes;
 }

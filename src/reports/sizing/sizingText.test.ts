@@ -77,10 +77,10 @@ it('lists the ranges and nominal sizes to look for', () => {
     '18,000 Btuh or more',
     '5,000 Btuh or more',
     '40,000–56,000 Btuh',
-    '40,000 Btuh or 60,000 Btuh',
+    '40,000 or 60,000 Btuh',
     '60,000 Btuh',
   ]);
-  expect(cooling[1]?.note).toBe('Start with 2 tons or 2.5 tons');
+  expect(cooling[1]?.note).toBe('Start with 2 or 2.5 tons');
 });
 
 it('names an option after its units until the user names it', () => {

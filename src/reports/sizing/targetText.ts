@@ -29,7 +29,7 @@ export interface TargetRow {
 
 const matchNotes: Record<NominalMatch['status'], string> = {
   within: 'Within the range',
-  nearest: 'Nearest sizes; no common one is within the range',
+  nearest: 'Nearest; no common size is in the range',
   exceedsLargest: 'This home needs more than one unit',
 };
 
@@ -79,9 +79,9 @@ function createHeatingRows(loads: SizingLoads, unitSystem: UnitSystem): TargetRo
   const range = getHeatingOutputRange(loads);
   return [
     {
-      label: 'Furnace or boiler output',
+      label: 'Furnace or boiler',
       value: formatCapacityRange(range, unitSystem),
-      note: 'The heat that it delivers to the house',
+      note: 'Output: the heat that it delivers',
     },
     ...Object.values(furnaceEfficienciesPct).map((efficiencyPct) => {
       const match = matchFurnaceInputs(range, efficiencyPct);

@@ -10,8 +10,9 @@ import { loadKinds } from '../../domain/loadComponents';
 import { createBreakdownTable, type BreakdownRow } from '../../reports/breakdownTable';
 import type { DisplayLoadColumn } from '../../reports/displayTotals';
 import { WHOLE_HOUSE_ROOM_NAME } from '../../domain/roomNames';
+import { loadColumns } from '../../reports/figureColumns';
 import { explainBreakdownFigure } from '../../reports/lineItemText';
-import { loadColumns } from '../../reports/roomsGrid';
+import { hasNegativeLatent, negativeLatentNotes } from '../../reports/negativeLatentNotes';
 import { useUnitSystem } from '../../store/AppContext';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -22,6 +23,8 @@ import { useContentWidth, useIsWide } from './useContentWidth';
 
 /** The narrowest page, at 100% text, that holds a name and three figures in a line. */
 const MIN_TABLE_WIDTH = 320;
+/** Keeps the help under each name on one line. */
+const WIDE_NAME_COLUMN_FLEX = 4;
 
 export function BreakdownTab({ result }: { result: CalculatedProject }): ReactElement {
   const unitSystem = useUnitSystem();
@@ -31,6 +34,7 @@ export function BreakdownTab({ result }: { result: CalculatedProject }): ReactEl
   const [explanation, setExplanation] = useState<FigureExplanation>();
   const { rows, totals } = createBreakdownTable(result.loads, unitSystem);
   const columns: readonly DisplayLoadColumn[] = isWide ? loadColumns : loadKinds;
+  const nameFlex = isWide ? WIDE_NAME_COLUMN_FLEX : undefined;
 
   function explainRow(row: BreakdownRow, column: DisplayLoadColumn): void {
     const items = explainBreakdownFigure(result, [row], column, unitSystem);
@@ -47,7 +51,7 @@ export function BreakdownTab({ result }: { result: CalculatedProject }): ReactEl
     return (
       <Fragment key={row.id}>
         <FigureRow
-          {...{ columns, variant, isStacked }}
+          {...{ columns, nameFlex, variant, isStacked }}
           name={row.label}
           detail={isWide && variant === 'cell' ? row.help : undefined}
           values={row}
@@ -62,10 +66,10 @@ export function BreakdownTab({ result }: { result: CalculatedProject }): ReactEl
   return (
     <ScrollPage contentStyle={styles.page}>
       <Card style={styles.table}>
-        {!isStacked && <FigureHeader title="Source" columns={columns} />}
+        {!isStacked && <FigureHeader title="Source" {...{ columns, nameFlex }} />}
         {rows.map((row) => renderRow(row, 'cell'))}
         <FigureRow
-          {...{ columns, isStacked }}
+          {...{ columns, nameFlex, isStacked }}
           name={WHOLE_HOUSE_ROOM_NAME}
           values={totals}
           variant="total"
@@ -75,11 +79,8 @@ export function BreakdownTab({ result }: { result: CalculatedProject }): ReactEl
       <AppText variant="secondary" align="center">
         Tap any figure to see its arithmetic.
       </AppText>
-      {rows.some((row) => row.latent < 0) && (
-        <Notice
-          tone="neutral"
-          message="Outside air here is drier than inside air, so it removes moisture and shows as a negative latent load. The total never goes below zero."
-        />
+      {hasNegativeLatent(result.loads.components) && (
+        <Notice tone="neutral" message={negativeLatentNotes.table} />
       )}
       {explanation && (
         <LineItemSheet explanation={explanation} onDismiss={() => setExplanation(undefined)} />

@@ -10,14 +10,12 @@ import { Grid } from '../../components/Grid';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
 import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { RoomBarsCard } from './RoomBarsCard';
 import { SeasonCard } from './SeasonCard';
 import { CARD_INSET, useContentWidth } from './useContentWidth';
 
 const MIN_SEASON_CARD_WIDTH = 360;
-/** From this page width, each of the two cards holds a large ring beside its legend. */
-const MIN_LARGE_DONUT_PAGE_WIDTH = 840;
-const donutSizes = { large: 190, small: 140 };
 
 interface ChartsTabProps {
   result: CalculatedProject;
@@ -27,12 +25,14 @@ interface ChartsTabProps {
 export function ChartsTab({ result, onShowAllRooms }: ChartsTabProps): ReactElement {
   const { loads, project } = result;
   const contentWidth = useContentWidth();
-  const donutSize = donutSizes[contentWidth >= MIN_LARGE_DONUT_PAGE_WIDTH ? 'large' : 'small'];
+  const halfWidth = (contentWidth - spacing.md) / 2;
+  const fitsTwoCards = halfWidth >= MIN_SEASON_CARD_WIDTH * useTheme().fontScale;
+  const cardWidth = fitsTwoCards ? halfWidth : contentWidth;
   return (
     <ScrollPage contentStyle={styles.page}>
       <Grid minItemWidth={MIN_SEASON_CARD_WIDTH}>
-        <SeasonCard season="heating" {...{ loads, donutSize }} />
-        <SeasonCard season="cooling" {...{ loads, donutSize }} />
+        <SeasonCard season="heating" loads={loads} width={cardWidth} />
+        <SeasonCard season="cooling" loads={loads} width={cardWidth} />
       </Grid>
       {project.mode === 'room' && <RoomBarsCard {...{ loads, onShowAllRooms }} />}
       <Card>

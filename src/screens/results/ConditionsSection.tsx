@@ -9,6 +9,7 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import {
   createDesignConditionRows,
   createHouseFigureRows,
+  createKeyConditionRows,
 } from '../../reports/designConditionRows';
 import { useUnitSystem } from '../../store/AppContext';
 import { ConditionValueRow } from './ConditionValueRow';
@@ -16,17 +17,22 @@ import { ConditionValueRow } from './ConditionValueRow';
 export function ConditionsSection({ result }: { result: CalculatedProject }): ReactElement {
   const navigation = useStackNavigation();
   const unitSystem = useUnitSystem();
+  const keyRows = createKeyConditionRows(result, unitSystem);
+  const detailRows = [
+    ...createDesignConditionRows(result, unitSystem),
+    ...createHouseFigureRows(result, unitSystem),
+  ].filter((row) => !keyRows.some((keyRow) => keyRow.label === row.label));
   return (
     <Section title="Design conditions">
       <RowGroup>
-        {createDesignConditionRows(result, unitSystem).map((row) => (
+        {keyRows.map((row) => (
           <ConditionValueRow key={row.label} {...row} />
         ))}
         <ListRow title="Change in Setup" onPress={() => navigation.navigate('Setup')} />
       </RowGroup>
-      <Disclosure subject="air, people and ducts">
+      <Disclosure subject="site, air, people and ducts">
         <RowGroup>
-          {createHouseFigureRows(result, unitSystem).map((row) => (
+          {detailRows.map((row) => (
             <ConditionValueRow key={row.label} {...row} />
           ))}
         </RowGroup>

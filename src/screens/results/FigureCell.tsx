@@ -10,15 +10,16 @@ import { createStylesHook, useTheme } from '../../theme/ThemeProvider';
 import { getUnitLabel } from '../../units/conversions';
 import { formatNumber } from '../../units/formatQuantity';
 
-const MIN_TILE_WIDTH = 88;
+/** At 100% text. */
+export const MIN_TILE_WIDTH = 88;
 
 interface FigureCellProps {
   rowName: string;
   column: FigureColumn;
   /** A whole number in the display unit. Absent where the column does not apply to the row. */
   value: number | undefined;
-  /** A `tile` carries its own label and unit; the others stand under a `FigureHeader`. */
-  variant: 'cell' | 'part' | 'total' | 'tile';
+  /** A `tile` and a full-width `line` carry their label and unit; the others need a header. */
+  variant: 'cell' | 'part' | 'total' | 'tile' | 'line';
   onPress: () => void;
 }
 
@@ -36,7 +37,11 @@ export function FigureCell({
   const { fontScale } = useTheme();
   const { label, shortLabel, kind, color } = figureColumns[column];
   const unit = getUnitLabel(kind, useUnitSystem());
-  if (value === undefined) return variant === 'tile' ? null : <View style={styles.cell} />;
+  const isLabeled = variant === 'tile' || variant === 'line';
+  const tileSize = [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }];
+  const sizeStyle = variant === 'tile' ? tileSize : styles[isLabeled ? 'line' : 'cell'];
+  // An empty view keeps the other figures of the row in their columns.
+  if (value === undefined) return variant === 'line' ? null : <View style={sizeStyle} />;
 
   const number = formatNumber(value, 0);
   return (
@@ -44,11 +49,9 @@ export function FigureCell({
       label={`${rowName}, ${label.toLowerCase()}: ${number} ${unit}`}
       accessibilityHint="Shows the arithmetic"
       onPress={onPress}
-      style={
-        variant === 'tile' ? [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }] : styles.cell
-      }
+      style={[sizeStyle, isLabeled && styles.inset]}
     >
-      {variant === 'tile' ? (
+      {isLabeled ? (
         <>
           <AppText variant="caption" color={color} maxScale={1.8}>
             {shortLabel}
@@ -81,11 +84,14 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  tile: {
-    flexGrow: 1,
-    minHeight: TOUCH_TARGET_SIZE,
+  tile: { flexGrow: 1, padding: 6 },
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
     padding: 6,
-    borderRadius: radii.inset,
-    backgroundColor: colors.inset,
   },
+  inset: { minHeight: TOUCH_TARGET_SIZE, borderRadius: radii.inset, backgroundColor: colors.inset },
 }));

@@ -11,16 +11,21 @@ import { NAME_COLUMN_FLEX } from './FigureRow';
 
 interface FigureHeaderProps {
   title: string;
+  nameFlex?: number;
   columns: readonly FigureColumn[];
 }
 
 /** The head of a result table. Screen readers skip it, because each figure names its column. */
-export function FigureHeader({ title, columns }: FigureHeaderProps): ReactElement {
+export function FigureHeader({
+  title,
+  nameFlex = NAME_COLUMN_FLEX,
+  columns,
+}: FigureHeaderProps): ReactElement {
   const styles = useStyles();
   const unitSystem = useUnitSystem();
   return (
     <View aria-hidden style={styles.header}>
-      <AppText variant="heading" style={styles.title}>
+      <AppText variant="heading" style={{ flex: nameFlex }}>
         {title}
       </AppText>
       {columns.map((column) => {
@@ -47,6 +52,5 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomWidth: BORDER_WIDTH,
     borderBottomColor: colors.cardBorder,
   },
-  title: { flex: NAME_COLUMN_FLEX },
   column: { flex: 1, alignItems: 'flex-end' },
 }));

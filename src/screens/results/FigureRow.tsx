@@ -7,15 +7,18 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { FigureColumn } from '../../reports/figureColumns';
 import { BORDER_WIDTH, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/ThemeProvider';
-import { FigureCell } from './FigureCell';
+import { createStylesHook, useTheme } from '../../theme/ThemeProvider';
+import { FigureCell, MIN_TILE_WIDTH } from './FigureCell';
+import { CARD_INSET, useContentWidth } from './useContentWidth';
 
-/** The width of a table's first column, in widths of a figure column. */
+/** The default width of a table's first column, in widths of a figure column. */
 export const NAME_COLUMN_FLEX = 1.7;
+const TILE_GAP = 6;
 
 interface FigureRowProps<Key extends FigureColumn> {
   name: string;
   detail?: string;
+  nameFlex?: number;
   columns: readonly Key[];
   values: Partial<Record<Key, number>>;
   variant?: 'cell' | 'part' | 'total';
@@ -31,6 +34,7 @@ const nameWeights = { cell: 'bold', part: 'medium', total: 'heavy' } as const;
 export function FigureRow<Key extends FigureColumn>({
   name,
   detail,
+  nameFlex = NAME_COLUMN_FLEX,
   columns,
   values,
   variant = 'cell',
@@ -39,7 +43,10 @@ export function FigureRow<Key extends FigureColumn>({
   onPressFigure,
 }: FigureRowProps<Key>): ReactElement {
   const styles = useStyles();
-  const nameStyle = isStacked ? styles.stackedName : styles.name;
+  const tileWidth = MIN_TILE_WIDTH * useTheme().fontScale;
+  const fitsTwoTiles = useContentWidth() - CARD_INSET >= 2 * tileWidth + TILE_GAP;
+  const stackedVariant = fitsTwoTiles ? 'tile' : 'line';
+  const nameStyle = [styles.name, isStacked ? styles.stackedName : { flex: nameFlex }];
   const nameText = (
     <Column
       style={[
@@ -86,7 +93,7 @@ export function FigureRow<Key extends FigureColumn>({
           rowName={name}
           column={column}
           value={values[column]}
-          variant={isStacked ? 'tile' : variant}
+          variant={isStacked ? stackedVariant : variant}
           onPress={() => onPressFigure(column)}
         />
       ))}
@@ -96,10 +103,10 @@ export function FigureRow<Key extends FigureColumn>({
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.divider },
-  stackedRow: { flexWrap: 'wrap', gap: 6, paddingVertical: spacing.md },
-  total: { borderTopWidth: BORDER_WIDTH, borderTopColor: colors.cardBorder },
-  name: { flex: NAME_COLUMN_FLEX, flexDirection: 'row', alignItems: 'center' },
-  stackedName: { width: '100%', flexDirection: 'row', alignItems: 'center' },
+  stackedRow: { flexWrap: 'wrap', gap: TILE_GAP, paddingVertical: spacing.md },
+  total: { borderTopWidth: BORDER_WIDTH, borderTopColor: colors.fieldBorder },
+  name: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  stackedName: { width: '100%' },
   toggle: { minHeight: TOUCH_TARGET_SIZE },
   nameText: { flexShrink: 1, paddingVertical: 6 },
   inlineNameText: {

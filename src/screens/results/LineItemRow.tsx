@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import type { LineItemText } from '../../reports/lineItemText';
 import { spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/ThemeProvider';
+import { formatNumber } from '../../units/formatQuantity';
 
 /** Lets a long product wrap only before an operator, never between a number and its unit. */
 function joinTerms(arithmetic: string): string {
@@ -24,19 +25,20 @@ export function LineItemRow({ item, marksLatent, showsFormula }: LineItemRowProp
   const styles = useStyles();
   return (
     <Column accessible style={styles.row}>
-      <Row wraps align="baseline" style={styles.title}>
-        <AppText variant="bodySmall" weight="bold" style={styles.text}>
+      <Row gap="md" align="baseline">
+        <AppText variant="bodySmall" weight="bold" style={styles.title}>
           {marksLatent && item.load === 'latent' ? `${item.label}, latent` : item.label}
+          {item.location ? <AppText variant="secondary">{`  ${item.location}`}</AppText> : null}
         </AppText>
-        {item.location ? (
-          <AppText variant="secondary" style={styles.text}>
-            {item.location}
-          </AppText>
-        ) : null}
+        <AppText
+          variant="rowTitle"
+          color={item.load === 'heating' ? 'heatingText' : 'coolingText'}
+          isTabular
+        >
+          {formatNumber(item.value, 0)}
+        </AppText>
       </Row>
-      <AppText weight="semibold" color={item.load === 'heating' ? 'heatingText' : 'coolingText'}>
-        {joinTerms(item.arithmetic)}
-      </AppText>
+      <AppText variant="bodySmall">{joinTerms(item.arithmetic)}</AppText>
       {showsFormula && item.formula ? <AppText variant="secondary">{item.formula}</AppText> : null}
     </Column>
   );
@@ -44,6 +46,5 @@ export function LineItemRow({ item, marksLatent, showsFormula }: LineItemRowProp
 
 const useStyles = createStylesHook((colors) => ({
   row: { gap: 2, paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
-  title: { rowGap: 0 },
-  text: { flexShrink: 1 },
+  title: { flex: 1 },
 }));

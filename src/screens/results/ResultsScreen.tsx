@@ -24,10 +24,14 @@ const tabChoices = createChoices(tabs, {
 
 export function ResultsScreen(): ReactElement {
   const result = useLiveResult();
-  const { gutter } = useLayout();
+  const { gutter, isTablet } = useLayout();
   const [tab, setTab] = useState<(typeof tabs)[number]>('summary');
   return (
-    <WorkspacePage title="Results" hasSplitHeading={false} actions={<ExportButton isCompact />}>
+    <WorkspacePage
+      title="Results"
+      hasSplitHeading={false}
+      actions={<ExportButton isCompact={!isTablet} />}
+    >
       {result.status === 'calculated' ? (
         <>
           <SegmentedControl

@@ -39,7 +39,7 @@ export function RoomBarsCard({ loads, onShowAllRooms }: RoomBarsCardProps): Reac
   const seriesStyle = isWide && styles.series;
   return (
     <RowGroup>
-      <Row aria-hidden wraps={!isWide} gap="lg" style={styles.header}>
+      <Row aria-hidden wraps={!isWide} gap="xl" style={styles.header}>
         <AppText variant="heading" style={nameStyle || styles.narrowTitle}>
           Room
         </AppText>
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   header: { rowGap: spacing.xs, paddingVertical: spacing.md },
   narrowTitle: { width: '100%' },
   row: { paddingVertical: 10 },
-  wideRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  wideRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   name: { flex: 1 },
   series: { flex: 1.9 },
 });

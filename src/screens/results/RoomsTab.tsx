@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CalculatedProject } from '../../calculation/calculateProject';
@@ -10,11 +10,13 @@ import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { ScrollPage } from '../../components/ScrollPage';
 import { useStackNavigation } from '../../components/useStackNavigation';
+import { loadKinds } from '../../domain/loadComponents';
 import { WHOLE_HOUSE_ROOM_NAME } from '../../domain/roomNames';
-import type { FigureColumn } from '../../reports/figureColumns';
+import { loadColumns, type FigureColumn } from '../../reports/figureColumns';
 import { createRoomsTable, type RoomRow } from '../../reports/roomsTable';
 import { useUnitSystem } from '../../store/AppContext';
 import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import { formatCount } from '../../units/formatCount';
 import { formatQuantity } from '../../units/formatQuantity';
@@ -24,16 +26,24 @@ import { LineItemSheet, type FigureExplanation } from './LineItemSheet';
 import { createHouseExplanation, createRoomExplanation } from './roomExplanations';
 import { useIsWide } from './useContentWidth';
 
-const houseColumns = ['heating', 'sensible', 'latent', 'heatingAirflow', 'coolingAirflow'] as const;
-const roomColumns: readonly FigureColumn[] = [...houseColumns, 'glassPeak'];
+const airflowColumns = ['heatingAirflow', 'coolingAirflow'] as const;
+const houseColumns: readonly FigureColumn[] = [...loadColumns, ...airflowColumns];
+const roomColumns: readonly FigureColumn[] = [...loadKinds, ...airflowColumns, 'glassPeak'];
+
+/** A table that fits the window ends at its total row. A longer one pins that row and scrolls. */
+const ROW_HEIGHT = 51;
+/** The screen header, totals panel, tabs, table header and total row. */
+const NON_ROW_HEIGHT = 360;
 
 const TABLE_NOTE =
-  'Tap any figure to see its arithmetic. Size a duct for the larger of a room’s two airflows. Glass peak is the room’s own, for zoned systems, and is not part of any total.';
+  'Tap a figure for its arithmetic. Size a duct for the larger airflow. Glass peak is for zoned systems, and is in no total.';
 
 export function RoomsTab({ result }: { result: CalculatedProject }): ReactElement {
   const navigation = useStackNavigation();
   const unitSystem = useUnitSystem();
   const { gutter } = useLayout();
+  const { height } = useWindowDimensions();
+  const { fontScale } = useTheme();
   const insets = useSafeAreaInsets();
   const isStacked = !useIsWide();
   const [explanation, setExplanation] = useState<FigureExplanation>();
@@ -74,6 +84,12 @@ export function RoomsTab({ result }: { result: CalculatedProject }): ReactElemen
     <LineItemSheet explanation={explanation} onDismiss={() => setExplanation(undefined)} />
   );
 
+  const note = (
+    <AppText variant="secondary" align="center" style={styles.note}>
+      {TABLE_NOTE}
+    </AppText>
+  );
+
   if (isBlock) {
     return (
       <ScrollPage>
@@ -93,6 +109,22 @@ export function RoomsTab({ result }: { result: CalculatedProject }): ReactElemen
     );
   }
 
+  if (!isStacked && rows.length * ROW_HEIGHT * fontScale + NON_ROW_HEIGHT <= height) {
+    return (
+      <ScrollPage contentStyle={styles.shortPage}>
+        <Card style={styles.table}>
+          {header}
+          {rows.map((item) => (
+            <Fragment key={item.id}>{renderRoom({ item })}</Fragment>
+          ))}
+          {totalRow}
+        </Card>
+        {note}
+        {sheet}
+      </ScrollPage>
+    );
+  }
+
   const marginBottom = Math.max(insets.bottom, spacing.md);
   return (
     <Card style={[styles.table, styles.fullHeight, { marginHorizontal: gutter, marginBottom }]}>
@@ -102,11 +134,7 @@ export function RoomsTab({ result }: { result: CalculatedProject }): ReactElemen
         keyExtractor={(row) => row.id}
         renderItem={renderRoom}
         ListHeaderComponent={isStacked ? totalRow : undefined}
-        ListFooterComponent={
-          <AppText variant="secondary" style={styles.note}>
-            {TABLE_NOTE}
-          </AppText>
-        }
+        ListFooterComponent={note}
         showsVerticalScrollIndicator={false}
       />
       {!isStacked && totalRow}
@@ -117,6 +145,7 @@ export function RoomsTab({ result }: { result: CalculatedProject }): ReactElemen
 
 const styles = StyleSheet.create({
   table: { gap: 0, paddingVertical: 0 },
+  shortPage: { gap: 0 },
   fullHeight: { flex: 1, marginTop: spacing.md },
   note: { paddingVertical: spacing.md },
 });

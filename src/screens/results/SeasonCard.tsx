@@ -9,9 +9,11 @@ import { DonutChart } from '../../components/charts/DonutChart';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { getDisplayTotals } from '../../reports/displayTotals';
+import { hasNegativeLatent, negativeLatentNotes } from '../../reports/negativeLatentNotes';
 import { useUnitSystem } from '../../store/AppContext';
 import { spacing } from '../../theme/metrics';
 import { formatNumber } from '../../units/formatQuantity';
+import { CARD_INSET } from './useContentWidth';
 
 const seasons = {
   heating: {
@@ -31,15 +33,12 @@ const seasons = {
 interface SeasonCardProps {
   season: DonutSeason;
   loads: LoadResult;
-  donutSize: number;
+  width: number;
 }
 
-export function SeasonCard({ season, loads, donutSize }: SeasonCardProps): ReactElement {
+export function SeasonCard({ season, loads, width }: SeasonCardProps): ReactElement {
   const { title, icon, color, emptyText } = seasons[season];
   const totals = getDisplayTotals(loads.totals, useUnitSystem());
-  const slices = createDonutSlices(loads.components, season);
-  const omitsNegativeLoads =
-    season === 'cooling' && Object.values(loads.components.latent).some((btuh) => btuh <= -1);
   return (
     <Card style={styles.card}>
       <Row>
@@ -48,22 +47,15 @@ export function SeasonCard({ season, loads, donutSize }: SeasonCardProps): React
           {title}
         </AppText>
       </Row>
-      {slices.length > 0 ? (
-        <DonutChart
-          label={`${title} by source`}
-          slices={slices}
-          total={{ number: formatNumber(totals[season], 0), unit: totals.unit }}
-          size={donutSize}
-        />
-      ) : (
-        <AppText variant="bodySmall" color="secondaryText">
-          {emptyText}
-        </AppText>
-      )}
-      {omitsNegativeLoads && (
-        <AppText variant="secondary">
-          The moisture that dry outside air removes is in the total, but not in the shares.
-        </AppText>
+      <DonutChart
+        label={`${title} by source`}
+        slices={createDonutSlices(loads.components, season)}
+        total={{ number: formatNumber(totals[season], 0), unit: totals.unit }}
+        emptyText={emptyText}
+        width={width - CARD_INSET}
+      />
+      {season === 'cooling' && hasNegativeLatent(loads.components) && (
+        <AppText variant="secondary">{negativeLatentNotes.shares}</AppText>
       )}
     </Card>
   );

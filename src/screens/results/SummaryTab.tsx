@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import type { CalculatedProject } from '../../calculation/calculateProject';
 import type { CheckTarget } from '../../calculation/checks/inputCheck';
@@ -30,6 +30,8 @@ interface SummaryTabProps {
 export function SummaryTab({ result, onShowBreakdown }: SummaryTabProps): ReactElement {
   const navigation = useStackNavigation();
   const unitSystem = useUnitSystem();
+  // `AnswersSection` calculates the house again for the effect of altitude, so it paints second.
+  const showsAnswers = useDeferredValue(true, false);
   const draftTitles = result.draftReasons.map(
     (reason) => describeDraftReason(reason, unitSystem).title,
   );
@@ -74,7 +76,7 @@ export function SummaryTab({ result, onShowBreakdown }: SummaryTabProps): ReactE
           <InputChecksSection result={result} onReview={openTarget} />
           <AssumptionsSection project={result.project} />
           <TotalsSection loads={result.loads} />
-          <AnswersSection result={result} />
+          {showsAnswers && <AnswersSection result={result} />}
         </Column>
         <Column gap="xl">
           <ConditionsSection result={result} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { isDryCoolingLoad } from '../../calculation/sizing/capacityRanges';
 import type { SizingLoads } from '../../calculation/sizing/sizingLoads';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { updateSizingPlan } from '../../domain/sizingEdits';
@@ -24,12 +25,14 @@ export function ColdWinterQuestion({ loads }: { loads: SizingLoads }): ReactElem
     <Card variant="inset">
       <SwitchField
         label="Winters are cold here"
-        help={`With dry summers, a heat pump may then be larger. Cold means heating degree days (base ${heatingBase}) at least twice cooling degree days (base ${coolingBase}).`}
         value={value}
         onChange={(isColdWinter) =>
           editProject((project) => updateSizingPlan(project, { isColdWinter }))
         }
       />
+      <AppText variant="secondary">
+        {`With dry summers, a heat pump may then be larger. Cold means heating degree days (base ${heatingBase}) at least twice cooling degree days (base ${coolingBase}).`}
+      </AppText>
     </Card>
   );
 }

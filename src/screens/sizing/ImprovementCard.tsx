@@ -46,7 +46,10 @@ export function ImprovementCard({
   const { fontScale } = useTheme();
   const { editProject } = useProjectActions();
   const loadComparisons = compareLoads(surveyedLoads, loads, unitSystem);
-  const effects = loadComparisons.map(({ label, change }) => `${label} ${change}`.toLowerCase());
+  // No-break spaces keep each effect on one line.
+  const effects = loadComparisons.map(({ label, change }) =>
+    `${label} ${change}`.toLowerCase().replace(/ /g, '\u00A0'),
+  );
 
   function updateChoice(changes: ImprovementChoice): void {
     editProject((project) => updateImprovement(project, kind, changes));

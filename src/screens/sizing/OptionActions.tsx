@@ -10,13 +10,15 @@ import { useProjectActions } from '../../store/OpenProjectContext';
 interface OptionActionsProps {
   optionId: string;
   isChosen: boolean;
+  /** Aligns the two controls with the two columns of gauges above them. */
+  isWide: boolean;
 }
 
-export function OptionActions({ optionId, isChosen }: OptionActionsProps): ReactElement {
+export function OptionActions({ optionId, isChosen, isWide }: OptionActionsProps): ReactElement {
   const navigation = useStackNavigation();
   const { editProject } = useProjectActions();
   return (
-    <Grid minItemWidth={240}>
+    <Grid minItemWidth={240} gap={isWide ? 'xl' : 'md'}>
       <SwitchField
         label="Chosen for the report"
         value={isChosen}

@@ -8,7 +8,7 @@ import { bindField, bindUpdate } from '../../components/fields/editor';
 import { TextField } from '../../components/fields/TextField';
 import { findRecord } from '../../domain/records';
 import { deleteOption, saveOption, setMainUnit } from '../../domain/sizingEdits';
-import { compressorLabels, unitKindLabels } from '../../domain/sizingLabels';
+import { unitKindLabels } from '../../domain/sizingLabels';
 import {
   compressorTypes,
   coolingKinds,
@@ -32,7 +32,11 @@ const pairingChoices = [
   { value: undefined, label: 'Nothing' },
   ...createChoices(heatingKinds, unitKindLabels),
 ];
-const compressorChoices = createChoices(compressorTypes, compressorLabels);
+const compressorChoices = createChoices(compressorTypes, {
+  singleSpeed: 'Single',
+  twoSpeed: 'Two',
+  variableSpeed: 'Variable',
+});
 
 export function OptionScreen({
   route,
@@ -80,7 +84,7 @@ export function OptionScreen({
         {option.coolingKind && (
           <>
             <ChoiceField
-              label="Compressor"
+              label="Compressor speed"
               choices={compressorChoices}
               {...bindField(editor, 'compressor')}
               value={option.compressor ?? DEFAULT_COMPRESSOR}

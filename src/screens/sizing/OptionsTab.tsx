@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { CalculatedProject } from '../../calculation/calculateProject';
 import { evaluateProjectOption } from '../../calculation/sizing/evaluateProjectOption';
@@ -14,12 +13,10 @@ import { findChosenOption, saveOption } from '../../domain/sizingEdits';
 import { formatOptionName } from '../../reports/sizing/optionText';
 import { useUnitSystem } from '../../store/AppContext';
 import { useProject, useProjectActions } from '../../store/OpenProjectContext';
-import { spacing } from '../../theme/metrics';
 import { BalanceCard } from './BalanceCard';
 import { FitCard } from './FitCard';
 import { InstalledComparison } from './InstalledComparison';
 import { OptionActions } from './OptionActions';
-import { SideBySide } from './SideBySide';
 import { SourceConditionsNotice } from './SourceConditionsNotice';
 import { useSideColumn } from './useSideColumn';
 
@@ -39,7 +36,7 @@ export function OptionsTab({
 }: OptionsTabProps): ReactElement {
   const unitSystem = useUnitSystem();
   const { editProject } = useProjectActions();
-  const { isSideBySide, mainWidth } = useSideColumn();
+  const { isSideBySide, mainWidth, sideWidth } = useSideColumn();
   const plan = useProject((project) => project.sizing);
   const option =
     findRecord(plan.options, viewedOptionId) ?? findChosenOption(plan) ?? plan.options[0];
@@ -56,46 +53,56 @@ export function OptionsTab({
   }
 
   const evaluation = evaluateProjectOption(option, result);
+  const isWide = isSideBySide && !evaluation.balance;
   const fitCard = (
-    <FitCard evaluation={evaluation} isWide={isSideBySide && !evaluation.balance}>
-      <OptionActions optionId={option.id} isChosen={option.id === plan.chosenOptionId} />
+    <FitCard evaluation={evaluation} isWide={isWide}>
+      <OptionActions
+        optionId={option.id}
+        isChosen={option.id === plan.chosenOptionId}
+        isWide={isWide}
+      />
     </FitCard>
   );
   const balanceCard = evaluation.balance && (
     <BalanceCard balance={evaluation.balance} option={option} width={mainWidth} />
   );
   return (
-    <ScrollPage contentStyle={styles.page}>
-      <Row wraps>
-        {plan.options.map((each) => (
-          <Chip
-            key={each.id}
-            label={formatOptionName(each, unitSystem)}
-            icon={each.id === plan.chosenOptionId ? 'check-circle' : undefined}
-            isSelected={each === option}
-            onPress={() => onViewOption(each.id)}
-          />
-        ))}
-        <Chip label="Add option" icon="plus" onPress={onAddOption} />
-      </Row>
-      <SourceConditionsNotice
-        option={option}
-        site={result.conditions}
-        onConfirm={() =>
-          editProject((project) => saveOption(project, { ...option, sourceConditions: undefined }))
-        }
-      />
-      {balanceCard && isSideBySide ? (
-        <SideBySide main={balanceCard} side={fitCard} />
-      ) : (
-        <Column gap="md">
-          {fitCard}
-          {balanceCard}
-        </Column>
-      )}
+    <ScrollPage>
+      <Column gap="md">
+        <Row wraps>
+          {plan.options.map((each) => (
+            <Chip
+              key={each.id}
+              label={formatOptionName(each, unitSystem)}
+              icon={each.id === plan.chosenOptionId ? 'check-circle' : undefined}
+              isSelected={each === option}
+              onPress={() => onViewOption(each.id)}
+            />
+          ))}
+          <Chip label="Add option" icon="plus" onPress={onAddOption} />
+        </Row>
+        <SourceConditionsNotice
+          option={option}
+          site={result.conditions}
+          onConfirm={() =>
+            editProject((project) =>
+              saveOption(project, { ...option, sourceConditions: undefined }),
+            )
+          }
+        />
+        {balanceCard && isSideBySide ? (
+          <Row gap="lg" align="stretch">
+            <Column fills>{balanceCard}</Column>
+            <Column style={{ width: sideWidth }}>{fitCard}</Column>
+          </Row>
+        ) : (
+          <Column gap="md">
+            {fitCard}
+            {balanceCard}
+          </Column>
+        )}
+      </Column>
       <InstalledComparison result={result} />
     </ScrollPage>
   );
 }
-
-const styles = StyleSheet.create({ page: { gap: spacing.md } });

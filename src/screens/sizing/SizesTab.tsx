@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { CalculatedProject } from '../../calculation/calculateProject';
 import { getSizingLoads } from '../../calculation/sizing/sizingLoads';
@@ -12,6 +13,7 @@ import { Section } from '../../components/Section';
 import { describeExcludedBlowerHeat } from '../../reports/sizing/fitText';
 import { createTargetRows } from '../../reports/sizing/targetText';
 import { useUnitSystem } from '../../store/AppContext';
+import { useIsWide } from '../results/useContentWidth';
 import { ColdWinterQuestion } from './ColdWinterQuestion';
 import { InstalledComparison } from './InstalledComparison';
 import { TargetCard } from './TargetCard';
@@ -23,6 +25,7 @@ interface SizesTabProps {
 
 export function SizesTab({ result, onAddOption }: SizesTabProps): ReactElement {
   const unitSystem = useUnitSystem();
+  const isWide = useIsWide();
   const loads = getSizingLoads(result.loads);
   const rows = createTargetRows(loads, result.project.sizing.isColdWinter ?? false, unitSystem);
   const blowerNote = describeExcludedBlowerHeat(loads, unitSystem);
@@ -58,16 +61,19 @@ export function SizesTab({ result, onAddOption }: SizesTabProps): ReactElement {
           </TargetCard>
         </Grid>
       </Section>
-      <Card>
-        <Grid minItemWidth={260}>
-          <AppText variant="bodySmall" color="secondaryText">
-            Nominal sizes are only a starting point. A verdict needs the maker’s capacities at this
-            home’s design conditions.
-          </AppText>
-          <Button label="Add option" icon="plus" variant="navy" onPress={onAddOption} />
-        </Grid>
+      <Card style={isWide && styles.wideCard}>
+        <AppText variant="bodySmall" color="secondaryText" style={styles.note}>
+          Nominal sizes are only a starting point. A verdict needs the maker’s capacities at this
+          home’s design conditions.
+        </AppText>
+        <Button label="Add option" icon="plus" variant="navy" onPress={onAddOption} />
       </Card>
       <InstalledComparison result={result} />
     </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({
+  wideCard: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  note: { flexShrink: 1 },
+});

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findCity, formatCityName } from '../../catalog/cities';
-import { Divider } from '../../components/Divider';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FailureState } from '../../components/FailureState';
 import { ListRow } from '../../components/ListRow';
@@ -13,6 +14,7 @@ import type { Storage } from '../../storage/openStorage';
 import type { ProjectSummary } from '../../storage/projects/projectSummaries';
 import { useProject } from '../../store/OpenProjectContext';
 import { usePagedQuery } from '../../store/usePagedQuery';
+import { spacing } from '../../theme/metrics';
 
 interface SourceProjectListProps {
   search: string;
@@ -70,15 +72,18 @@ export function SourceProjectList({ search, onPick }: SourceProjectListProps): R
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       onEndReached={query.loadMore}
-      ItemSeparatorComponent={Divider}
       renderItem={({ item }) => (
-        <ListRow
-          title={item.name}
-          subtitle={describeProject(item)}
-          icon="home-outline"
-          onPress={() => onPick(item.id)}
-        />
+        <Card style={styles.card}>
+          <ListRow
+            title={item.name}
+            subtitle={describeProject(item)}
+            icon="home-outline"
+            onPress={() => onPick(item.id)}
+          />
+        </Card>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({ card: { marginBottom: spacing.sm, paddingVertical: 0 } });

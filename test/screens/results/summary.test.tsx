@@ -47,6 +47,12 @@ it('marks a design condition that the user entered', async () => {
   expect(screen.getByText('Entered by user; the city has 10°F')).toBeOnTheScreen();
 });
 
+it('shows a minor condition without More detail once the user entered it', async () => {
+  await renderResults({ ...createHouse(), localConditions: { lat: 35 } }, 'Summary');
+
+  expect(screen.getByText('Entered by user; the city has 40.0°')).toBeOnTheScreen();
+});
+
 it('lists what is still assumed', async () => {
   const project = createCheckHouse({
     envelopeType: { isAssumed: true },
@@ -72,6 +78,7 @@ it('adds a glass peak that was left out', async () => {
 it('turns the altitude correction off again', async () => {
   await renderResults({ ...createHouse(), includeAltitude: true }, 'Summary');
   await pressControl('Correct for altitude');
+  await pressControl(/^More detail/);
 
   expect(screen.getByText('Not applied')).toBeOnTheScreen();
 });

@@ -99,6 +99,20 @@ it('shows only the sum of the rooms in block mode', async () => {
   expect(screen.queryByText('Kitchen')).toBeNull();
 });
 
+it('shows the total cooling of a block', async () => {
+  await renderResults({ ...createCheckHouse(), mode: 'block' }, 'Rooms');
+
+  expect(readCell('Whole house', 'total cooling')).toBe(
+    readCell('Whole house', 'sensible cooling') + readCell('Whole house', 'latent cooling'),
+  );
+});
+
+it('lists each room and the total of a short table on a tablet', async () => {
+  await renderResults(createHouse(2), 'Rooms', { size: 'tablet' });
+
+  expect(sumCells(['Living room', 'Kitchen'], 'heating')).toBe(readCell('Whole house', 'heating'));
+});
+
 it('renders only the rooms in view of a 120-room house', async () => {
   await renderResults(createHouse(120), 'Rooms');
 
@@ -132,11 +146,11 @@ describe('Charts', () => {
     expect(screen.getByLabelText(/^Glass gain by hour: .* 743 Btuh more/)).toBeOnTheScreen();
   });
 
-  it('replaces the heating donut when there is no heating load', async () => {
+  it('says why the heating donut is empty', async () => {
     await renderResults(createCheckHouse({ conditions: { heatDesignF: 74 } }), 'Charts');
 
     expect(screen.getByText(/^No heating load/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^Heating by source/)).toBeNull();
+    expect(screen.getByLabelText('Heating by source: 0 Btuh')).toBeOnTheScreen();
   });
 
   it('leads from the largest rooms to all rooms', async () => {

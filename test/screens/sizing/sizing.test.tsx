@@ -39,7 +39,7 @@ describe('sizes', () => {
   it('shows the acceptable ranges with no typing', async () => {
     await openSizing(createHouse());
     expect(screen.getByLabelText(/^Single speed: [\d,]+–[\d,]+ Btuh\. .*tons/)).toBeTruthy();
-    expect(screen.getByLabelText(/^Furnace or boiler output: [\d,]+–[\d,]+ Btuh/)).toBeTruthy();
+    expect(screen.getByLabelText(/^Furnace or boiler: [\d,]+–[\d,]+ Btuh/)).toBeTruthy();
   });
 
   it('compares the linked equipment with the load', async () => {
