@@ -4,6 +4,7 @@ import type { Seed } from '../../dev/seedStorage';
 import type { Project } from '../../src/domain/project';
 import {
   enterText,
+  getControl,
   launchApp,
   openProject,
   openSection,
@@ -17,6 +18,7 @@ import {
   heatPumpOption,
 } from '../../test/support/sizingFixtures';
 import { captureScreen, scrollToText } from './captureScreen';
+import { setPreviewFlag } from './setPreviewFlag';
 
 async function openSizing(page: Page, project: Project, seed: Seed = {}) {
   await launchApp(page, { ...seed, projects: [project, ...(seed.projects ?? [])] });
@@ -43,6 +45,7 @@ test('sizes, options and improvements', async ({ page }) => {
   await captureScreen(page, 'sizing-sizes');
   await pressControl(page, 'Improvements');
   await captureScreen(page, 'sizing-improvements');
+  await scrollToText(page, 'Duct sealing');
   await scrollToText(page, 'All together');
   await captureScreen(page, 'sizing-together');
   await pressControl(page, 'Save as a new project');
@@ -80,6 +83,26 @@ test('a copied option in a dry, mild climate, in SI', async ({ page }) => {
   await captureScreen(page, 'sizing-copy');
   await pressControl(page, /^Mitsubishi/);
   await captureScreen(page, 'sizing-si-copied');
+});
+
+test('loading and read failures', async ({ page }) => {
+  await launchApp(page, { projects: [createSizedHouse({})] });
+  await openProject(page, '14 Alder');
+  await getControl(page, 'Export').waitFor();
+  await setPreviewFlag(page, 'fail=read');
+  await openSection(page, 'Equipment sizing');
+  await scrollToText(page, /^The installed equipment could not be read/);
+  await captureScreen(page, 'sizing-installed-failure');
+  await setPreviewFlag(page, 'slow=read');
+  await pressControl(page, 'Add option');
+  await pressControl(page, /^Copy from an earlier project/);
+  await captureScreen(page, 'sizing-copy-loading');
+  await setPreviewFlag(page, 'slow=read', false);
+  await page.getByText('The projects could not be read').waitFor();
+  await captureScreen(page, 'sizing-copy-failure');
+  await setPreviewFlag(page, 'fail=read', false);
+  await pressControl(page, 'Retry');
+  await captureScreen(page, 'sizing-copy-empty');
 });
 
 test('a house with no heating load', async ({ page }) => {
