@@ -24,7 +24,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '2GB',
+  // Jest gives a worker 500 ms to exit and then warns of a leak. Freeing a 1.5 GB heap takes longer.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'node',
