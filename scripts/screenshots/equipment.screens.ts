@@ -52,7 +52,7 @@ test('list, detail and log', async ({ page }) => {
   await pressControl(page, 'Project or site');
   await captureScreen(page, 'equipment-filter');
   await pressControl(page, '14 Alder Street, Site');
-  await enterText(page, 'Search make, model or serial', 'lennox');
+  await enterText(page, /^Search (make|equipment)/, 'lennox');
   await captureScreen(page, 'equipment-no-match');
   await pressControl(page, 'Show all equipment');
   await pressControl(page, 'Scan to find');

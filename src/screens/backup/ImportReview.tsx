@@ -144,12 +144,13 @@ export function ImportReview({ preview, onConfirm }: ImportReviewProps): ReactEl
           </>
         )}
       />
-      {conflicts.length > 0 && (
-        <AppText variant="secondary" align="center" maxScale={1.3} style={styles.choiceSummary}>
-          {describeChoices(conflicts.length, replacedRecords.length)}
-        </AppText>
-      )}
-      <PageFooter>
+      <PageFooter
+        note={
+          conflicts.length > 0
+            ? describeChoices(conflicts.length, replacedRecords.length)
+            : undefined
+        }
+      >
         <Button label="Cancel" onPress={navigation.goBack} />
         <Button
           label={isBackup ? 'Restore' : 'Import'}
@@ -171,6 +172,5 @@ export function ImportReview({ preview, onConfirm }: ImportReviewProps): ReactEl
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.md },
-  choiceSummary: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
   listHeading: { marginTop: spacing.xl },
 });

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AccessNotice } from '../../components/AccessNotice';
 import { AppText } from '../../components/AppText';
@@ -19,6 +18,7 @@ import { useStorageQuery } from '../../store/useStorageQuery';
 import { useTaskRunner } from '../../store/useTaskRunner';
 import { useToday } from '../../store/useToday';
 import { spacing } from '../../theme/metrics';
+import { createStylesHook, useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import { EquipmentDetail } from './detail/EquipmentDetail';
 import { useAddEquipment } from './equipmentNavigation';
@@ -32,6 +32,7 @@ import { Scanner } from './scanner/Scanner';
 import { useScanner } from './scanner/useScanner';
 
 const SPLIT_LIST_WIDTH = 400;
+const MIN_TWO_COLUMN_WIDTH = 720;
 
 function countUnits({ equipment }: Storage): Promise<number> {
   return equipment.count();
@@ -41,7 +42,9 @@ export function EquipmentScreen({
   route,
 }: StaticScreenProps<EquipmentTabParameters>): ReactElement {
   const { storage } = useAppStores();
-  const { isSplit, isTablet, gutter } = useLayout();
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const { width, isSplit, isTablet, gutter } = useLayout();
   const isTyping = useIsTyping();
   const runTask = useTaskRunner();
   const addEquipment = useAddEquipment();
@@ -107,6 +110,7 @@ export function EquipmentScreen({
       />
     </>
   );
+  const hasTwoColumns = !isSplit && !isLargeText && width >= MIN_TWO_COLUMN_WIDTH;
   const detailId = isSplit ? (route.params?.selectedId ?? units.data?.[0]?.id) : undefined;
   return (
     <Column fills>
@@ -124,6 +128,7 @@ export function EquipmentScreen({
           <EquipmentList
             units={units}
             selectedId={detailId}
+            columnCount={hasTwoColumns ? 2 : 1}
             emptyState={
               <NoMatchState
                 filter={filter}
@@ -156,10 +161,10 @@ export function EquipmentScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   panes: { flex: 1 },
   splitList: { width: SPLIT_LIST_WIDTH },
   emptyPane: { flex: 1, alignItems: 'center', justifyContent: 'center', marginBottom: spacing.lg },
-  thumbBar: { paddingVertical: spacing.sm },
+  thumbBar: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.cardBorder },
   action: { flexGrow: 1, flexShrink: 1 },
-});
+}));

@@ -50,7 +50,7 @@ export function ChangeCityDialog({
   return (
     <ConfirmDialog
       title="Keep your own values?"
-      message={`${cityName} is at ${elevation}, which applies either way.`}
+      message={`Either way, the elevation becomes ${elevation}, as in ${cityName}.`}
       actions={[
         { label: 'Keep my values', onPress: () => onConfirm('keep') },
         { label: 'Use the city’s values', onPress: () => onConfirm('discard') },

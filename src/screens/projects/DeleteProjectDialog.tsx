@@ -15,8 +15,8 @@ import { spacing } from '../../theme/metrics';
 import { formatCount } from '../../units/formatCount';
 
 const equipmentChoices = createChoices<LinkedEquipmentAction>(['unlink', 'delete'], {
-  unlink: { label: 'Unlink', help: 'The equipment stays on the Equipment tab.' },
-  delete: { label: 'Delete too', help: 'Its photos and maintenance log are deleted with it.' },
+  unlink: { label: 'Unlink', help: 'It stays on the Equipment tab.' },
+  delete: { label: 'Delete too', help: 'Its photos and log go with it.' },
 });
 
 interface DeleteProjectDialogProps {

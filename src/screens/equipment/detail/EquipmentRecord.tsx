@@ -108,7 +108,7 @@ export function EquipmentRecord({ unit, projectName, isPane }: EquipmentRecordPr
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingBottom: spacing.lg },
-  pane: { paddingHorizontal: 0, paddingTop: 0 },
+  content: { gap: spacing.md },
+  pane: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: spacing.lg },
   history: { flexGrow: 1 },
 });

@@ -8,6 +8,7 @@ import type { CalendarDate } from '../../../domain/calendarDate';
 import type { Storage } from '../../../storage/openStorage';
 import { useStorageQuery } from '../../../store/useStorageQuery';
 import { spacing } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeProvider';
 import { useLayout } from '../../../theme/useLayout';
 import { formatNumber } from '../../../units/formatQuantity';
 import type { ListFilter } from './listFilter';
@@ -23,6 +24,7 @@ interface FilterBarProps {
 
 export function FilterBar({ filter, dueSoonLimit, onChange }: FilterBarProps): ReactElement {
   const { search, isDueOnly, scope } = filter;
+  const { isLargeText } = useTheme();
   const { isSplit, gutter } = useLayout();
   // Chips that do not fit scroll to the edge of the screen, or of the split view's list.
   const overhang = isSplit ? 0 : gutter;
@@ -37,7 +39,7 @@ export function FilterBar({ filter, dueSoonLimit, onChange }: FilterBarProps): R
   return (
     <Column gap="sm">
       <SearchField
-        label="Search make, model or serial"
+        label={isLargeText ? 'Search equipment' : 'Search make, model or serial'}
         value={search}
         onChange={(text) => onChange({ ...filter, search: text })}
       />
