@@ -19,6 +19,8 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import { ProjectGrid } from './ProjectGrid';
 
+export const LOAD_FAILURE_TITLE = 'Projects could not be loaded';
+
 const MIN_SEARCH_WIDTH = 170;
 /** Without a basis, Yoga gives a control whose segments grow the whole row. */
 const sortWidths = { tablet: 220, phone: 140 };
@@ -71,7 +73,7 @@ export function ProjectBrowser({ search, onSearch }: ProjectBrowserProps): React
       </Row>
       {projects.status === 'loading' && <LoadingState label="Loading projects" />}
       {projects.status === 'failed' && (
-        <FailureState title="Projects could not be loaded" onRetry={projects.retry} />
+        <FailureState title={LOAD_FAILURE_TITLE} onRetry={projects.retry} />
       )}
       {projects.data?.length === 0 && search !== '' && (
         <EmptyState

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
+import { FailureState } from '../../components/FailureState';
 import { LoadingState } from '../../components/LoadingState';
 import { TabHeader } from '../../components/TabHeader';
 import { useStackNavigation } from '../../components/useStackNavigation';
@@ -10,7 +11,7 @@ import type { Storage } from '../../storage/openStorage';
 import { useStorageQuery } from '../../store/useStorageQuery';
 import { useLayout } from '../../theme/useLayout';
 import { OpenFileButton } from '../backup/OpenFileButton';
-import { ProjectBrowser } from './ProjectBrowser';
+import { LOAD_FAILURE_TITLE, ProjectBrowser } from './ProjectBrowser';
 
 function countProjects(storage: Storage): Promise<number> {
   return storage.projects.count();
@@ -22,8 +23,7 @@ export function ProjectsScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const projectCount = useStorageQuery('projects', countProjects);
   const isEmpty = projectCount.data === 0;
-  // `ProjectBrowser` shows a failure to read, with Retry.
-  const isBrowsing = projectCount.status !== 'loading' && !isEmpty;
+  const isBrowsing = projectCount.status === 'loaded' && !isEmpty;
 
   function startNewProject(): void {
     // A search that is left in place would hide the project after Save.
@@ -41,6 +41,9 @@ export function ProjectsScreen(): ReactElement {
         {isBrowsing && newProjectButton}
       </TabHeader>
       {projectCount.status === 'loading' && <LoadingState label="Loading projects" />}
+      {projectCount.status === 'failed' && (
+        <FailureState title={LOAD_FAILURE_TITLE} onRetry={projectCount.retry} />
+      )}
       {isBrowsing && <ProjectBrowser search={search} onSearch={setSearch} />}
       {isEmpty && (
         <EmptyState

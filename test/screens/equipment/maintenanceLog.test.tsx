@@ -120,6 +120,12 @@ describe('the next due date', () => {
     ]);
   });
 
+  it('says that an empty date ends an overdue reminder', async () => {
+    await renderLog([createEntry({ nextDue: '2026-12-15' })]);
+    await pressControl('Add entry');
+    expect(screen.getByText(/ends the reminder for Dec 15, 2026/)).toBeOnTheScreen();
+  });
+
   it('is cleared by None', async () => {
     const services = await renderLog([createEntry({ nextDue: '2026-12-15' })]);
     await pressControl(/^Edit entry/);

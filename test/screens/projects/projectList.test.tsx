@@ -123,6 +123,16 @@ describe('the list', () => {
     expect(summaries.filter((summary) => !summary.areTotalsStale)).toHaveLength(24);
   });
 
+  it('shows the empty state on Retry after a failed first read', async () => {
+    const services = await renderApp();
+    await pressControl('Settings');
+    services.databaseFile.faults.failMatching(/count\(\*\) FROM projects/);
+    await pressControl('Projects');
+    services.databaseFile.faults.reset();
+    await pressControl('Retry');
+    expect(screen.getByText('No projects yet')).toBeOnTheScreen();
+  });
+
   it('loads on Retry after a failed read', async () => {
     const services = await renderApp({ projects: [alder] });
     services.databaseFile.faults.failMatching(/FROM projects LEFT JOIN/);

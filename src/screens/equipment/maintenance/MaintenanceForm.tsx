@@ -11,6 +11,7 @@ import {
   type Equipment,
   type MaintenanceEntry,
 } from '../../../domain/equipment';
+import { findLatestMaintenanceEntry } from '../../../domain/latestMaintenance';
 import {
   ANNUAL_SERVICE,
   annualInterval,
@@ -83,7 +84,11 @@ export function MaintenanceForm({ title, unit, entry, isNew }: MaintenanceFormPr
         </Grid>
         <WorkField onAddItem={scheduleAnnualService} />
         <FormTextField name="parts" label={maintenanceFieldLabels.parts} placeholder="None" />
-        <NextDueField />
+        <NextDueField
+          replacedDueDate={
+            isNew ? findLatestMaintenanceEntry(unit.maintenanceEntries)?.nextDue : undefined
+          }
+        />
       </Card>
     </FormPage>
   );

@@ -8,12 +8,18 @@ import { Row } from '../../../components/Row';
 import {
   addCalendarDays,
   addCalendarMonths,
+  formatCalendarDate,
   type CalendarDate,
 } from '../../../domain/calendarDate';
 import { maintenanceFieldLabels, type MaintenanceEntry } from '../../../domain/equipment';
 import { serviceIntervals } from '../../../domain/maintenanceForm';
 
-export function NextDueField(): ReactElement {
+interface NextDueFieldProps {
+  /** The unit's due date that saving this entry replaces. */
+  replacedDueDate: CalendarDate | undefined;
+}
+
+export function NextDueField({ replacedDueDate }: NextDueFieldProps): ReactElement {
   const { control, setValue } = useFormContext<MaintenanceEntry>();
   const [date, nextDue] = useWatch({ control, name: ['date', 'nextDue'] });
   const { errors } = useFormState({ control, name: 'nextDue' });
@@ -35,6 +41,11 @@ export function NextDueField(): ReactElement {
         label={maintenanceFieldLabels.nextDue}
         placeholder="Not scheduled"
         value={nextDue}
+        help={
+          replacedDueDate && !nextDue
+            ? `Saving without a date ends the reminder for ${formatCalendarDate(replacedDueDate)}.`
+            : undefined
+        }
         error={errors.nextDue?.message}
         minimumDate={addCalendarDays(date, 1)}
         onChange={setNextDue}
