@@ -20,11 +20,11 @@ export function LegendItem({ color, label, value }: LegendItemProps): ReactEleme
           {label}
         </AppText>
       </Row>
-      <AppText variant="label" weight="bold" isTabular>
+      <AppText variant="label" weight="bold" isTabular style={styles.value}>
         {value}
       </AppText>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ shrinks: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrinks: { flexShrink: 1 }, value: { flexShrink: 0 } });

@@ -58,7 +58,7 @@ export function FigureRow<Key extends FigureColumn>({
       <AppText
         variant="bodySmall"
         weight={nameWeights[variant]}
-        numberOfLines={2}
+        numberOfLines={isStacked ? 4 : 2}
         style={styles.shrinks}
       >
         {name}

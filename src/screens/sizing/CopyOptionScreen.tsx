@@ -22,6 +22,7 @@ import { SourceProjectList } from './SourceProjectList';
 
 /** Copies an option of another project, under the id `optionId`. Loads only the pressed project. */
 export function CopyOptionScreen({ route }: StaticScreenProps<{ optionId: string }>): ReactElement {
+  const { optionId } = route.params;
   const navigation = useStackNavigation();
   const unitSystem = useUnitSystem();
   const { gutter } = useLayout();
@@ -39,7 +40,7 @@ export function CopyOptionScreen({ route }: StaticScreenProps<{ optionId: string
 
   function addCopy(option: EquipmentOption, from: Project): void {
     setSource(undefined);
-    editProject((project) => saveOption(project, copyOption(option, from, route.params.optionId)));
+    editProject((project) => saveOption(project, copyOption(option, from, optionId)));
     navigation.goBack();
   }
 
@@ -47,7 +48,11 @@ export function CopyOptionScreen({ route }: StaticScreenProps<{ optionId: string
     <WorkspacePage title="Copy an option" isForm canUndo={false}>
       <Column fills gap="sm" style={[styles.content, { paddingHorizontal: gutter }]}>
         <SearchField label="Search earlier projects" value={search} onChange={setSearch} />
-        <SourceProjectList search={search} onPick={openSource} />
+        <SourceProjectList
+          search={search}
+          onPick={openSource}
+          onEnterCapacities={() => navigation.replace('SizingOption', { optionId, isNew: true })}
+        />
       </Column>
       {source && (
         <Sheet

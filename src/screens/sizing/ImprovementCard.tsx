@@ -21,9 +21,6 @@ import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ComparisonRow } from './ComparisonRow';
 
-/** Larger text needs the width that the icon takes. */
-const MAX_ICON_FONT_SCALE = 1.3;
-
 const icons: Record<ImprovementKind, IconName> = {
   atticInsulation: 'home-roof',
   wallInsulation: 'wall',
@@ -43,7 +40,7 @@ export function ImprovementCard({
 }: ImprovementCardProps): ReactElement {
   const { kind, isSelected, targetLabel, targets, target, loads } = improvement;
   const unitSystem = useUnitSystem();
-  const { fontScale } = useTheme();
+  const { isLargeText } = useTheme();
   const { editProject } = useProjectActions();
   const loadComparisons = compareLoads(surveyedLoads, loads, unitSystem);
   // No-break spaces keep each effect on one line.
@@ -58,7 +55,7 @@ export function ImprovementCard({
   return (
     <Card variant={isSelected ? 'selected' : 'outlined'} style={styles.card}>
       <Row gap="md">
-        {fontScale <= MAX_ICON_FONT_SCALE && <IconTile icon={icons[kind]} />}
+        {!isLargeText && <IconTile icon={icons[kind]} />}
         <Column fills>
           <SwitchField
             label={improvementLabels[kind]}

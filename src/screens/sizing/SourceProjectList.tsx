@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findCity, formatCityName } from '../../catalog/cities';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FailureState } from '../../components/FailureState';
@@ -19,6 +20,8 @@ import { spacing } from '../../theme/metrics';
 interface SourceProjectListProps {
   search: string;
   onPick: (projectId: string) => void;
+  /** Offered when no project has an option to copy. */
+  onEnterCapacities: () => void;
 }
 
 function describeProject({ cityId, client }: ProjectSummary): string {
@@ -27,7 +30,11 @@ function describeProject({ cityId, client }: ProjectSummary): string {
 }
 
 /** The other projects that have an equipment option, most recent first. */
-export function SourceProjectList({ search, onPick }: SourceProjectListProps): ReactElement {
+export function SourceProjectList({
+  search,
+  onPick,
+  onEnterCapacities,
+}: SourceProjectListProps): ReactElement {
   const insets = useSafeAreaInsets();
   const openProjectId = useProject((project) => project.id);
   const query = usePagedQuery(
@@ -53,8 +60,15 @@ export function SourceProjectList({ search, onPick }: SourceProjectListProps): R
       <EmptyState
         drawing="equipment"
         title="Nothing to copy yet"
-        message="No other project has an option. Go back and enter the maker’s capacities."
-      />
+        message="No other project has an equipment option."
+      >
+        <Button
+          label="Enter capacities"
+          icon="pencil"
+          variant="primary"
+          onPress={onEnterCapacities}
+        />
+      </EmptyState>
     ) : (
       <EmptyState
         drawing="search"

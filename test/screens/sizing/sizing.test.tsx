@@ -208,3 +208,12 @@ describe('improvements', () => {
     expect(await screen.findByText('The new project could not be saved.')).toBeTruthy();
   });
 });
+
+it('leads from an empty list of options to copy to a new option', async () => {
+  await openSizing(createHouse());
+  await pressControl('Add option');
+  await pressControl(/^Copy from an earlier project/);
+  await pressControl('Enter capacities');
+
+  expect(screen.getByRole('heading', { name: 'New option' })).toBeOnTheScreen();
+});
