@@ -12,6 +12,8 @@ import { Row } from '../Row';
 import { LegendItem } from './LegendItem';
 
 const MIN_LEGEND_WIDTH = 160;
+/** Keeps the legend from wrapping when a device rounds the layout to pixels. */
+const ROUNDING_MARGIN = 2;
 const THICKNESS_FRACTION = 0.17;
 const SLICE_GAP = 3;
 const sizes = { min: 140, max: 190 };
@@ -39,7 +41,7 @@ export function DonutChart({
 }: DonutChartProps): ReactElement {
   const { colors, fontScale } = useTheme();
   const legendWidth = MIN_LEGEND_WIDTH * fontScale;
-  const freeWidth = Math.floor(width - legendWidth - spacing.lg);
+  const freeWidth = Math.floor(width - legendWidth - spacing.lg - ROUNDING_MARGIN);
   const size = freeWidth < sizes.min ? sizes.max : Math.min(freeWidth, sizes.max);
   const thickness = Math.round(size * THICKNESS_FRACTION);
   const arcs = createDonutArcs(slices, { size, thickness, gap: SLICE_GAP });
