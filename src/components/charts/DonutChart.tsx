@@ -99,5 +99,6 @@ export function DonutChart({
 
 const styles = StyleSheet.create({
   center: { alignItems: 'center', justifyContent: 'center' },
-  legend: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga ignores the flexBasis of a row's only flexible child and never wraps it.
+  legend: { flexGrow: 1, maxWidth: '100%' },
 });
