@@ -114,5 +114,10 @@ const SHEET_PADDING = 20;
 
 const styles = StyleSheet.create({
   groups: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SHEET_PADDING },
-  groupsContent: { gap: spacing.sm, paddingHorizontal: SHEET_PADDING, paddingVertical: spacing.xs },
+  groupsContent: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: SHEET_PADDING,
+    paddingVertical: spacing.xs,
+  },
 });

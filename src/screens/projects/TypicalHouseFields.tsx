@@ -42,7 +42,7 @@ export function TypicalHouseFields({ editor, project }: TypicalHouseFieldsProps)
             {...bindField(editor, 'yearBuilt')}
           />
         </Column>
-        <Column fills style={styles.stories}>
+        <Column style={styles.stories}>
           <ChoiceField
             label="Stories"
             choices={storyChoices}
@@ -92,4 +92,5 @@ export function TypicalHouseFields({ editor, project }: TypicalHouseFieldsProps)
   );
 }
 
-const styles = StyleSheet.create({ stories: { minWidth: MIN_STORIES_WIDTH } });
+// Yoga adds a flexible child's share to its minWidth, so this column has a width instead.
+const styles = StyleSheet.create({ stories: { width: '48%', minWidth: MIN_STORIES_WIDTH } });

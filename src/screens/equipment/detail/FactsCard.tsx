@@ -63,6 +63,7 @@ export function FactsCard({ unit, projectName, children }: FactsCardProps): Reac
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  facts: { flexGrow: 1, flexShrink: 1, columnGap: spacing.xl },
+  // With flexShrink, Yoga ignores the flexBasis of a row's only flexible child and never wraps it.
+  facts: { flexGrow: 1, maxWidth: '100%', columnGap: spacing.xl },
   fact: { flexShrink: 1 },
 });
