@@ -19,10 +19,17 @@ interface PageFooterProps extends PropsWithChildren {
   error?: string;
   /** What the main button will do. */
   note?: string;
+  /** False under cards that end above the footer, rather than scroll behind it. */
+  hasTopBorder?: boolean;
 }
 
 /** The buttons under a page, in equal widths and clear of the home bar. */
-export function PageFooter({ error, note, children }: PageFooterProps): ReactElement | null {
+export function PageFooter({
+  error,
+  note,
+  hasTopBorder = true,
+  children,
+}: PageFooterProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout();
@@ -30,7 +37,7 @@ export function PageFooter({ error, note, children }: PageFooterProps): ReactEle
 
   const paddingBottom = Math.max(insets.bottom, spacing.md);
   return (
-    <View style={styles.bar}>
+    <View style={hasTopBorder && styles.bar}>
       <Column gap="sm" style={[styles.footer, { paddingHorizontal: gutter, paddingBottom }]}>
         {error ? <Notice tone="danger" message={error} /> : null}
         {note ? (

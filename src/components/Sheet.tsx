@@ -116,5 +116,5 @@ const useStyles = createStylesHook((colors) => ({
   body: { flex: 1, gap: spacing.md, paddingHorizontal: 20 },
   scroller: { flexGrow: 0, flexShrink: 1, flexBasis: 'auto' },
   scrollContent: { gap: spacing.lg, paddingHorizontal: 20, paddingTop: 0, paddingBottom: 20 },
-  footer: { gap: spacing.sm, paddingHorizontal: 20, paddingBottom: 20 },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: 20, paddingBottom: 20 },
 }));

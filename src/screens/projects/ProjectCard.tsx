@@ -14,6 +14,7 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import type { ProjectSummary } from '../../storage/projects/projectSummaries';
 import { useUnitSystem } from '../../store/AppContext';
 import { spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { describeCardContent, formatCardSubtitle, getCardContent } from './cardContent';
 import { CardLoads } from './CardLoads';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -38,6 +39,7 @@ export const ProjectCard = memo(function ProjectCard({
   onDelete,
 }: ProjectCardProps): ReactElement {
   const navigation = useStackNavigation();
+  const { isLargeText } = useTheme();
   const [isSwiping, setIsSwiping] = useState(false);
   const { id: projectId, name } = summary;
   const content = getCardContent(summary, failure, useUnitSystem());
@@ -64,7 +66,7 @@ export const ProjectCard = memo(function ProjectCard({
           style={styles.body}
         >
           <Row gap="md" style={styles.heading}>
-            <IconTile icon="home" size={44} />
+            {!isLargeText && <IconTile icon="home" size={44} />}
             <Column fills>
               <AppText variant="title" numberOfLines={2}>
                 {name}

@@ -132,7 +132,7 @@ export function NewRoomScreen({ route }: StaticScreenProps<{ name?: string }>): 
         </ScrollPage>
       )}
       {!(isCompact && isTyping) && (
-        <PageFooter error={saveError}>
+        <PageFooter error={saveError} hasTopBorder={!hasTwoColumns}>
           <Button label="Cancel" onPress={navigation.goBack} />
           <Button label="Save" variant="primary" onPress={() => save()} />
         </PageFooter>

@@ -8,6 +8,7 @@ import type { Room } from '../../domain/room';
 import { moveRoom } from '../../domain/roomEdits';
 import { useProjectActions } from '../../store/OpenProjectContext';
 import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { RoomThumbnail } from './RoomThumbnail';
 
 interface ReorderRowProps {
@@ -18,9 +19,10 @@ interface ReorderRowProps {
 
 export function ReorderRow({ room, isFirst, isLast }: ReorderRowProps): ReactElement {
   const { editProject } = useProjectActions();
+  const { isLargeText } = useTheme();
   return (
     <Row gap="xs" style={styles.row}>
-      <RoomThumbnail layout={room.layout} />
+      {!isLargeText && <RoomThumbnail layout={room.layout} />}
       <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
         {room.name}
       </AppText>

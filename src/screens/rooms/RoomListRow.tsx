@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { countOpenings, type Room } from '../../domain/room';
@@ -47,6 +48,11 @@ export function RoomListRow({ room, loads }: RoomListRowProps): ReactElement {
   const spokenLoads = loads
     ? `, ${describeLoads(loads, getUnitLabel('heatFlow', unitSystem))}`
     : '';
+  const title = (
+    <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+      {room.name}
+    </AppText>
+  );
   return (
     <Touchable
       label={`${room.name}, ${description}${spokenLoads}`}
@@ -55,16 +61,18 @@ export function RoomListRow({ room, loads }: RoomListRowProps): ReactElement {
     >
       {(isTablet || !isLargeText) && <RoomThumbnail layout={room.layout} />}
       <Column fills>
-        <AppText variant="rowTitle" numberOfLines={2}>
-          {room.name}
-        </AppText>
+        {room.surfaces.some((surface) => surface.isAssumed) ? (
+          <Row wraps style={styles.titleRow}>
+            {title}
+            <Badge label="Assumed" tone="warning" />
+          </Row>
+        ) : (
+          title
+        )}
         <AppText variant="secondary" maxScale={1.5}>
           {description}
         </AppText>
       </Column>
-      {room.surfaces.some((surface) => surface.isAssumed) && (
-        <Badge label="Assumed" tone="warning" />
-      )}
       {loads && (isTablet ? <RoomFigureCells loads={loads} /> : <LoadPair loads={loads} />)}
       {isTablet && <Icon name="chevron-right" color="secondaryText" />}
     </Touchable>
@@ -73,4 +81,6 @@ export function RoomListRow({ room, loads }: RoomListRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  titleRow: { rowGap: 0 },
+  title: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '../../components/Column';
 import { useProject } from '../../store/OpenProjectContext';
@@ -23,7 +24,7 @@ export function SidebarRooms({ routes, openRoute }: SidebarRoomsProps): ReactEle
   const activeIndex = rooms.findIndex((room) => room.id === activeRoomId);
   const startIndex = Math.max(0, Math.min(activeIndex - 1, rooms.length - visibleCount));
   return (
-    <Column>
+    <Column style={styles.list}>
       {rooms.slice(startIndex, startIndex + visibleCount).map(({ id, name }) => (
         <SidebarItem
           key={id}
@@ -52,3 +53,5 @@ export function SidebarRooms({ routes, openRoute }: SidebarRoomsProps): ReactEle
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ list: { marginTop: 2 } });
