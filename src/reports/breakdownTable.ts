@@ -64,3 +64,8 @@ export function createBreakdownTable(loads: LoadResult, unitSystem: UnitSystem):
     totals,
   };
 }
+
+/** Returns `rows` with the opaque row replaced by its parts, so that each is one component. */
+export function listComponentRows(rows: readonly BreakdownRow[]): BreakdownRow[] {
+  return rows.flatMap((row) => (row.id === 'opaque' ? row.parts : [row]));
+}

@@ -7,7 +7,7 @@ import { findRecord } from '../domain/records';
 import type { UnitSystem } from '../units/quantityKinds';
 import { sumValues } from '../units/rounding';
 import { formatArithmetic } from './arithmeticText';
-import type { BreakdownRow } from './breakdownTable';
+import { listComponentRows, type BreakdownRow } from './breakdownTable';
 import { roundHeatFlows } from './displayRounding';
 import type { DisplayLoadColumn } from './displayTotals';
 import { createLocationDescriber, describeFormula, getLineItemLabel } from './lineItemLabels';
@@ -82,7 +82,7 @@ export function explainBreakdownFigure(
   unitSystem: UnitSystem,
 ): LineItemText[] {
   const describeLocation = createLocationDescriber(result.project, result.project.rooms);
-  const componentRows = rows.flatMap((row) => (row.id === 'opaque' ? row.parts : [row]));
+  const componentRows = listComponentRows(rows);
   return getColumnLoads(column).flatMap((load) =>
     componentRows.flatMap((row) =>
       describeItems(

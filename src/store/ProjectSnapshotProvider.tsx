@@ -5,8 +5,8 @@ import { useDeferredWhileTyping } from './useDeferredWhileTyping';
 import { useStoreWhileFocused } from './useStoreWhileFocused';
 
 /**
- * Gives one screen the open project and its result. As the screen's only subscriber to the store,
- * it is all that renders, besides the focused field, before a keystroke paints.
+ * Gives one screen the open project and its result. It subscribes to the store for the screen's
+ * components, so that those render after a keystroke has painted rather than before.
  */
 export function ProjectSnapshotProvider({ children }: PropsWithChildren): ReactElement {
   const state = useStoreWhileFocused(useOpenProjectStore(), (current) => current);

@@ -33,7 +33,7 @@ export interface OpenProjectActions {
   cancelCalculation: () => void;
 }
 
-export interface OpenProjectState {
+interface OpenProjectState {
   project: Project;
   history: EditHistory<Project>;
   /** Lags behind `project` by the debounce. */

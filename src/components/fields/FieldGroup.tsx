@@ -39,6 +39,13 @@ export function useFieldGroup(): FieldGroup {
   return enclosingGroup ?? group;
 }
 
+/** A field learns of a schema error only from the render that follows a submission. */
+export function useFocusAfterSubmit(group: FieldGroup, submitCount: number): void {
+  useEffect(() => {
+    if (submitCount > 0) group.focusInvalidField();
+  }, [submitCount, group]);
+}
+
 interface FieldGroupProviderProps extends PropsWithChildren {
   group: FieldGroup;
   onFocusChange: (field: View | null) => void;

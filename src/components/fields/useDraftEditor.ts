@@ -1,11 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { z } from 'zod';
 import { createStore, useStore } from 'zustand';
 
 import { commitEdit, createHistory, getEditBase, revertTyping } from '../../store/editHistory';
 import { useDeferredWhileTyping } from '../../store/useDeferredWhileTyping';
 import type { Editor } from './editor';
-import { useFieldGroup, type FieldGroup } from './FieldGroup';
+import { useFieldGroup, useFocusAfterSubmit, type FieldGroup } from './FieldGroup';
 
 export interface DraftEditor<Draft, Valid> extends Editor<Draft> {
   isDirty: boolean;
@@ -30,12 +30,7 @@ export function useDraftEditor<Draft, Valid>(
   const [submitCount, setSubmitCount] = useState(0);
   const fields = useFieldGroup();
   const value = useDeferredWhileTyping(history.present);
-
-  // A field learns of a schema error only from the render that follows the submission.
-  useEffect(() => {
-    if (submitCount > 0) fields.focusInvalidField();
-  }, [submitCount, fields]);
-
+  useFocusAfterSubmit(fields, submitCount);
   return {
     value,
     errors: submitCount > 0 ? getErrors(schema, value) : undefined,

@@ -4,7 +4,7 @@ import { lightColors as colors } from '../../theme/colors';
 import { formatNumber } from '../../units/formatQuantity';
 import type { UnitSystem } from '../../units/quantityKinds';
 import { roundToDecimals } from '../../units/rounding';
-import { createBreakdownTable } from '../breakdownTable';
+import { createBreakdownTable, listComponentRows } from '../breakdownTable';
 import { figureColumns } from '../figureColumns';
 import { html, type Html } from '../html/html';
 import { renderTable, type TableRow } from '../html/table';
@@ -33,8 +33,7 @@ export function createSourceBarTable(loads: LoadResult, unitSystem: UnitSystem):
     subject: 'Source',
     unit: totals.unit,
     figureLabel: `${figureColumns.latent.shortLabel}, ${totals.unit}`,
-    rows: rows
-      .flatMap((row) => (row.id === 'opaque' ? row.parts : [row]))
+    rows: listComponentRows(rows)
       .filter((row) => row.heating !== 0 || row.cooling !== 0)
       .map((row) => ({ ...row, name: row.label, figure: row.latent })),
   };

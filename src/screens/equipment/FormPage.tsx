@@ -1,11 +1,11 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useFieldGroup } from '../../components/fields/FieldGroup';
+import { useFieldGroup, useFocusAfterSubmit } from '../../components/fields/FieldGroup';
 import { IconButton } from '../../components/IconButton';
 import { PageFooter } from '../../components/PageFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -52,9 +52,7 @@ export function FormPage<Input extends FieldValues, Output>({
   const [writeFailure, setWriteFailure] = useState<string>();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  useEffect(() => {
-    if (submitCount > 0) fields.focusInvalidField();
-  }, [submitCount, fields]);
+  useFocusAfterSubmit(fields, submitCount);
 
   async function finishAfter(write: Promise<void>, failureMessage: string): Promise<void> {
     setWriteFailure(undefined);

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
+import { preventLineBreaks } from '../../components/preventLineBreaks';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../components/useStackNavigation';
@@ -35,7 +36,7 @@ function describeRoom(room: Room, unitSystem: UnitSystem): string {
     room.surfaces.length > 0 ? formatCount(room.surfaces.length, 'surface') : 'no surfaces',
     ...(openingCount > 0 ? [formatCount(openingCount, 'opening')] : []),
   ]
-    .map((part) => part.replaceAll(' ', '\u00a0'))
+    .map(preventLineBreaks)
     .join(' · ');
 }
 

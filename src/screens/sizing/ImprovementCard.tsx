@@ -9,6 +9,7 @@ import { ChoiceField } from '../../components/fields/ChoiceField';
 import { SwitchField } from '../../components/fields/SwitchField';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { preventLineBreaks } from '../../components/preventLineBreaks';
 import { Row } from '../../components/Row';
 import { updateImprovement } from '../../domain/sizingEdits';
 import { improvementLabels } from '../../domain/sizingLabels';
@@ -43,9 +44,8 @@ export function ImprovementCard({
   const { isLargeText } = useTheme();
   const { editProject } = useProjectActions();
   const loadComparisons = compareLoads(surveyedLoads, loads, unitSystem);
-  // No-break spaces keep each effect on one line.
   const effects = loadComparisons.map(({ label, change }) =>
-    `${label} ${change}`.toLowerCase().replace(/ /g, '\u00A0'),
+    preventLineBreaks(`${label} ${change}`.toLowerCase()),
   );
 
   function updateChoice(changes: ImprovementChoice): void {

@@ -51,7 +51,7 @@ function formatNumbers(result: LiveResult, unitSystem: UnitSystem): string[] {
   ];
 }
 
-/** The live totals, in view on every workspace screen. */
+/** The live totals, in view on every workspace screen unless the keys need their space. */
 export function TotalsPanel({ onPressDraft }: { onPressDraft: () => void }): ReactElement | null {
   const styles = useStyles();
   // Unlike `useLiveResult`, this is not deferred, so new totals paint first.
